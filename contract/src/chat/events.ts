@@ -1,0 +1,3 @@
+export interface ChatEvents {
+  'chat:message': { id: string };
+}

@@ -1,0 +1,12 @@
+import type { Instant } from '../time';
+
+export interface FieldEvents {
+  ping: {
+    accuracyM: number;
+    at: Instant;
+    jobId: string;
+    lat: number;
+    lng: number;
+    memberId: string;
+  };
+}

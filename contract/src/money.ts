@@ -1,0 +1,41 @@
+import type { Instant } from './time';
+
+import { elapsed, MINUTE } from './time';
+
+const dollars = new Intl.NumberFormat('en-US', { currency: 'USD', style: 'currency' });
+
+export function wholeMinutes(from: Instant, to: Instant): number {
+  return Math.max(0, Math.floor(elapsed(from, to) / MINUTE));
+}
+
+/** Rate × minutes ÷ 60, rounded half up once. */
+export function payFor(rateCents: number, minutes: number): number {
+  return Math.floor((rateCents * minutes + 30) / 60);
+}
+
+export function shiftPay(rateCents: number, shift: { endAt: Instant; startAt: Instant }): number {
+  return payFor(rateCents, wholeMinutes(shift.startAt, shift.endAt));
+}
+
+/** "$1,140.00" */
+export function formatCents(cents: number): string {
+  return dollars.format(cents / 100);
+}
+
+/** "$85", or "$45.50" */
+export function formatRate(cents: number): string {
+  return formatCents(cents).replace(/\.00$/, '');
+}
+
+/** Reads "$45", "45.5", "45,50" or "1,250.00" as cents. Null when it is not one clear amount. */
+export function parseDollars(typed: string): null | number {
+  const amount = typed.normalize('NFKC').replaceAll(/^\s*\$?\s*|\s*\$?\s*$/g, '');
+  const match =
+    /^(\d{1,9})(?:[,.](\d{0,2}))?$/.exec(amount) ??
+    /^([1-9]\d{0,2}(?:,\d{3}){1,2})(?:\.(\d{0,2}))?$/.exec(amount);
+  if (!match) {
+    return null;
+  }
+  const [, whole = '', fraction = ''] = match;
+  return Number(whole.replaceAll(',', '')) * 100 + Number(fraction.padEnd(2, '0'));
+}
