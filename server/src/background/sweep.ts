@@ -1,0 +1,7 @@
+import type { Context } from '../context';
+
+/** Acts on whatever is due at the clock's time, and resolves to how many things it settled. */
+export interface Sweep {
+  name: string;
+  run(context: Context): Promise<number>;
+}

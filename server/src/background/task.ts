@@ -1,0 +1,34 @@
+import type { Context } from '../context';
+import type { Database } from '../database/tables';
+
+import { sql } from 'kysely';
+
+export interface QueuedTask {
+  identifier: string;
+  payload: unknown;
+  /** Lower goes first. */
+  priority: number;
+}
+
+/** Work outside the database. It is retried when it throws, so it must be safe to repeat. */
+export interface Task<Payload> {
+  name: string;
+  run(context: Context, payload: Payload): Promise<void>;
+  with(payload: Payload, priority?: number): QueuedTask;
+}
+
+export function defineTask<Payload extends object>(
+  name: string,
+  run: Task<Payload>['run'],
+): Task<Payload> {
+  return { name, run, with: (payload, priority = 0) => ({ identifier: name, payload, priority }) };
+}
+
+export async function queueTasks(db: Database, tasks: QueuedTask[]): Promise<void> {
+  if (tasks.length > 0) {
+    await sql`
+      select from graphile_worker.add_jobs(array(
+        select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(tasks)})
+      ))`.execute(db);
+  }
+}

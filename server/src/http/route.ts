@@ -1,0 +1,100 @@
+import type { Call, RequestPart } from '@cordon/contract/call';
+import type { Instant } from '@cordon/contract/time';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import type { Session } from '../accounts/sessions';
+import type { MemberRow } from '../accounts/tables';
+import type { Context } from '../context';
+import type { Change } from '../database/change';
+import type { Database } from '../database/tables';
+
+import { admit } from '../accounts/admit';
+import { findSession } from '../accounts/sessions';
+import { runChange, SERVER } from '../database/change';
+
+type Caller<Declared extends Call> = Declared extends { access: 'anyone' }
+  ? unknown
+  : Declared extends { access: 'account' | 'session' }
+    ? { session: Session }
+    : { member: MemberRow; session: Session };
+
+type Parsed<Declared extends Call> = {
+  [Part in keyof Declared & RequestPart]: z.output<Declared[Part]>;
+};
+
+type Answer<Declared extends Call> = Declared extends { response: z.ZodType }
+  ? z.output<Declared['response']>
+  : FastifyReply;
+
+interface Tools {
+  context: Context;
+  db: Database;
+  now: Instant;
+  reply: FastifyReply;
+  request: FastifyRequest;
+  /** Runs `work` as one change, with the caller as its actor. */
+  transact<Result>(work: (change: Change) => Promise<Result>): Promise<Result>;
+}
+
+export interface Route {
+  call: Call;
+  mount(http: FastifyInstance, context: Context): void;
+}
+
+export function route<Declared extends Call>(
+  call: Declared,
+  handle: (input: Caller<Declared> & Parsed<Declared> & Tools) => Promise<Answer<Declared>>,
+): Route {
+  return selfAdmittingRoute(call, async (request, context, reply) => {
+    const now = context.clock.now();
+    const session =
+      call.access === 'anyone'
+        ? undefined
+        : admit(await findSession(context.pool, bearerToken(request), now), call.access);
+    const tools: Tools = {
+      transact: (work) => runChange(context, session?.member ?? SERVER, work),
+      context,
+      db: context.db,
+      now,
+      reply,
+      request,
+    };
+    const { body, params, query } = request;
+    const input = { body, member: session?.member, params, query, session, ...tools };
+    return handle(input as Caller<Declared> & Parsed<Declared> & typeof input);
+  });
+}
+
+/** For the hot calls, whose one statement checks the token as it writes. */
+export function selfAdmittingRoute<Declared extends Call>(
+  call: Declared,
+  handle: (
+    request: FastifyRequest & Parsed<Declared>,
+    context: Context,
+    reply: FastifyReply,
+  ) => Promise<Answer<Declared>>,
+): Route {
+  const { body, method, params, path, query, response, upload } = call;
+  return {
+    call,
+    mount(http, context) {
+      http.route({
+        handler: (request, reply) =>
+          handle(request as FastifyRequest & Parsed<Declared>, context, reply),
+        method,
+        schema: {
+          // An upload is read by its handler, once the caller is known.
+          ...(body && !upload && { body }),
+          ...(params && { params }),
+          ...(query && { querystring: query }),
+          ...(response && { response: { 200: response } }),
+        },
+        url: path,
+      });
+    },
+  };
+}
+
+export function bearerToken(request: FastifyRequest): string {
+  return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}

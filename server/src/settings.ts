@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const settingsSchema = z.object({
+  DATABASE_URL: z.string('Set it to PostgreSQL’s address.').regex(/^postgres(ql)?:\/\//, {
+    error: 'Use an address such as postgres://user:password@host/cordon.',
+  }),
+  SMTP_URL: z.url({
+    error: 'Use an address such as smtps://user:password@host:465.',
+    protocol: /^smtps?$/,
+  }),
+  MAIL_FROM: z.string('Set it to the address that mail comes from.').includes('@'),
+  REDIS_URL: z
+    .url({ error: 'Use an address such as redis://host:6379.', protocol: /^rediss?$/ })
+    .optional(),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});

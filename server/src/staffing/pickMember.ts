@@ -1,0 +1,59 @@
+import type { Assignment } from '@cordon/contract/staffing/assignment';
+import type { MemberPick } from '@cordon/contract/staffing/calls';
+import type { MemberRow } from '../accounts/tables';
+import type { Change } from '../database/change';
+
+import { holdsPlace, MAX_BACKUPS } from '@cordon/contract/staffing/assignment';
+
+import { lockMember } from '../accounts/members';
+import { found, Refusal } from '../Refusal';
+import { backupsInOrder, isStaffable, offerExpiry } from './rules';
+import { closeOffer, sendOffers } from './sendOffers';
+import { assignmentsIn, jobIdOf, lockOwnTeam, roleOf } from './team';
+import { isBookedElsewhere, requireEligible } from './vet';
+
+export async function pickMember(
+  change: Change,
+  operator: MemberRow,
+  { kind, memberId, rank, roleId }: MemberPick,
+): Promise<Assignment> {
+  const member = await lockMember(change, memberId);
+  const team = await lockOwnTeam(change, operator, await jobIdOf(change.db, 'roles', roleId));
+  const role = roleOf(team, roleId);
+  const theirs = team.assignments.filter((assignment) => assignment.memberId === memberId);
+  const unanswered = theirs.find(({ status }) => status === 'offered');
+
+  if (!isStaffable(team.job, change.now)) {
+    throw new Refusal(
+      'wrong_job_state',
+      'Offers go out only for a published job that has not ended.',
+    );
+  }
+  if (member.role !== 'contractor' || member.status !== 'active') {
+    throw new Refusal('not_eligible', 'Only a verified contractor can be offered a place.');
+  }
+  if (theirs.some(holdsPlace)) {
+    throw new Refusal('already_placed', `${member.name} already holds a place in this job.`);
+  }
+  if (unanswered?.source === 'picked' && unanswered.offerExpiresAt > change.now) {
+    throw new Refusal('already_offered');
+  }
+  if (kind === 'backup' && backupsInOrder(assignmentsIn(team, roleId)).length >= MAX_BACKUPS) {
+    throw new Refusal('backups_full');
+  }
+  await requireEligible(change.db, memberId, team.job, role);
+  if (await isBookedElsewhere(change.db, memberId, team.job)) {
+    throw new Refusal('overlap', `${member.name} is booked on another job at this time.`);
+  }
+
+  if (unanswered) {
+    await closeOffer(change, team, unanswered, 'replaced');
+  }
+  const [offer] = await sendOffers(change, team, role, [member], {
+    kind,
+    offerExpiresAt: offerExpiry(team.job, change.now),
+    rank,
+    source: 'picked',
+  });
+  return found(offer);
+}

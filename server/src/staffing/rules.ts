@@ -1,0 +1,58 @@
+import type { Assignment } from '@cordon/contract/staffing/assignment';
+import type { Instant } from '@cordon/contract/time';
+import type { JobRow, RoleRow } from '../jobs/tables';
+
+import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
+import { holdsSeat, standsBy } from '@cordon/contract/staffing/assignment';
+import { earliest, HOUR, latest, MINUTE, plus } from '@cordon/contract/time';
+
+export const URGENT_OFFER_WINDOW = 2 * HOUR;
+const OFFER_WINDOW = 24 * HOUR;
+const CHECK_IN_GRACE = 15 * MINUTE;
+const TRAVEL_TIME = 60 * MINUTE;
+
+/** After the job's end nobody gains a place, loses one or is activated. */
+export function isStaffable(job: Pick<JobRow, 'endAt' | 'status'>, now: Instant): boolean {
+  return LIVE_STATUSES.includes(job.status) && now < job.endAt;
+}
+
+export function offerExpiry(
+  job: Pick<JobRow, 'endAt' | 'type'>,
+  now: Instant,
+  window = job.type === 'hot' ? URGENT_OFFER_WINDOW : OFFER_WINDOW,
+): Instant {
+  return earliest(plus(now, window), job.endAt);
+}
+
+/** Null until the job is confirmed, since only then is anyone told to travel. */
+export function checkInDeadline(
+  { confirmedAt, startAt }: Pick<JobRow, 'confirmedAt' | 'startAt'>,
+  kind: Assignment['kind'],
+  seatGainedAt: Instant,
+): Instant | null {
+  if (confirmedAt === null) {
+    return null;
+  }
+  const toldAt = latest(seatGainedAt, confirmedAt);
+  return latest(
+    plus(startAt, CHECK_IN_GRACE),
+    kind === 'backup' ? plus(seatGainedAt, TRAVEL_TIME) : null,
+    toldAt > startAt ? plus(toldAt, TRAVEL_TIME) : null,
+  );
+}
+
+/** Lost seats come first. One whose holder worked to the end is not open again. */
+export function openSeats(
+  role: Pick<RoleRow, 'count' | 'lostSeats'>,
+  assignments: Assignment[],
+): number[] {
+  const taken = assignments
+    .filter((assignment) => holdsSeat(assignment) || assignment.endReason === 'checked_out')
+    .map(({ seat }) => seat);
+  const seats = Array.from({ length: role.count }, (_, index) => index + 1);
+  return [...new Set([...role.lostSeats, ...seats])].filter((seat) => !taken.includes(seat));
+}
+
+export function backupsInOrder(assignments: Assignment[]): Assignment[] {
+  return assignments.filter(standsBy).sort((a, b) => a.rank - b.rank);
+}

@@ -1,0 +1,57 @@
+import type { LicenseProof } from '@cordon/contract/audit/licenseProof';
+import type { Eligibility } from '@cordon/contract/staffing/eligibility';
+import type { Database } from '../database/tables';
+import type { JobRow, RoleRow } from '../jobs/tables';
+
+import { licenseProofSchema } from '@cordon/contract/audit/licenseProof';
+import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
+import { judgeEligibility, qualifyingLicense } from '@cordon/contract/staffing/eligibility';
+
+import { credentialsOf } from '../credentials/credentialsOf';
+import { Refusal } from '../Refusal';
+
+interface Vetting extends Eligibility {
+  /** Which credentials satisfy the role, as they stand now, for the trail. */
+  credentials: LicenseProof[];
+}
+
+export async function vet(
+  db: Database,
+  memberId: string,
+  job: Pick<JobRow, 'endAt' | 'jurisdiction'>,
+  { requiredTypes }: RoleRow,
+): Promise<Vetting> {
+  const held = await credentialsOf(db, memberId);
+  return {
+    ...judgeEligibility(held, requiredTypes, job),
+    credentials: requiredTypes
+      .flatMap((type) => qualifyingLicense(held, type, job) ?? [])
+      .map((credential) => licenseProofSchema.parse(credential)),
+  };
+}
+
+export async function requireEligible(...subject: Parameters<typeof vet>): Promise<LicenseProof[]> {
+  const { credentials, message, ok } = await vet(...subject);
+  if (!ok) {
+    throw new Refusal('not_eligible', message);
+  }
+  return credentials;
+}
+
+/** Intervals are half-open: a shift may begin as another ends. */
+export async function isBookedElsewhere(
+  db: Database,
+  memberId: string,
+  job: Pick<JobRow, 'endAt' | 'id' | 'startAt'>,
+): Promise<boolean> {
+  const clash = await db
+    .selectFrom('assignments')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('jobId', '<>', job.id)
+    .where('status', 'in', PLACE_STATUSES)
+    .where('startAt', '<', job.endAt)
+    .where('endAt', '>', job.startAt)
+    .executeTakeFirst();
+  return clash !== undefined;
+}
