@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space } from '@/assets/theme';
+import { useTheme } from '@/assets/theme/useTheme';
+
+import { Text } from '../Text';
+
+interface Props {
+  value: number;
+}
+
+/** A number on the corner of an icon. The control around it says the number in its own name. */
+export function Count({ value }: Props): null | ReactElement {
+  const { colors } = useTheme();
+  return value > 0 ? (
+    <View aria-hidden style={[styles.count, { backgroundColor: colors.button }]}>
+      <Text allowFontScaling={false} numberOfLines={1} tone="onFill" variant="label">
+        {value > 9 ? '9+' : value}
+      </Text>
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  count: {
+    alignItems: 'center',
+    borderRadius: radius.round,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    paddingVertical: 1,
+    position: 'absolute',
+    right: -9,
+    top: -5,
+  },
+});

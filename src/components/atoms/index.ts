@@ -1,0 +1,17 @@
+export * from './Avatar';
+export * from './Button';
+export * from './Card';
+export { Column } from './Column';
+export * from './Count';
+export * from './Divider';
+export * from './Emblem';
+export * from './Icon';
+export * from './IconButton';
+export * from './IconDisc';
+export * from './Input';
+export * from './Pill';
+export * from './Ring';
+export * from './Row';
+export * from './Skeleton';
+export * from './Text';
+export * from './Touchable';

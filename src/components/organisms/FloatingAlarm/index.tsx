@@ -1,0 +1,3 @@
+export function FloatingAlarm(): null {
+  return null;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FrameProps } from '../Frame';
+
+import { RefreshControl, ScrollView } from 'react-native';
+
+import { Column } from '@/components/atoms';
+
+import { Frame, pageColumn, pageEnds } from '../Frame';
+import { usePullToRefresh } from '../usePullToRefresh';
+
+interface Props extends FrameProps {
+  children: ReactNode;
+  onRefresh?(): Promise<unknown>;
+}
+
+export function Page({ children, onRefresh, ...frame }: Props): ReactElement {
+  const pull = usePullToRefresh(onRefresh);
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        contentContainerStyle={pageEnds}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...pull} />}
+      >
+        <Column style={pageColumn}>{children}</Column>
+      </ScrollView>
+    </Frame>
+  );
+}
