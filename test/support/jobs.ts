@@ -1,0 +1,86 @@
+import { HOUR, plus } from '@cordon/contract/time';
+
+import { runChange } from '../../server/src/database/change';
+import { confirmJob } from '../../server/src/jobs/lifecycle';
+import { lockTeam } from '../../server/src/staffing/team';
+import { contractor, operator } from './people';
+
+export const SITE = { lat: 34.0505, lng: -118.2599 };
+const PRIMARY_NAMES = ['Dana Okafor', 'Theo Brandt', 'Sam Reyes'];
+const BACKUP_NAMES = ['Lena Sato', 'Rafael Vega', 'Mei Ito'];
+
+export function role(overrides = {}) {
+  return {
+    count: 1,
+    detailType: 'unarmed',
+    name: 'Door',
+    requiredTypes: ['unarmed'],
+    ...overrides,
+  };
+}
+
+/** An open team job of eight hours at $30, starting in two days. */
+export function posting(cordon, overrides = {}) {
+  const startAt = overrides.startAt ?? plus(cordon.clock.now(), 48 * HOUR);
+  return {
+    address: '900 Wilshire Blvd',
+    city: 'Los Angeles',
+    description: 'Meet arriving guests at the north door.',
+    endAt: plus(startAt, 8 * HOUR),
+    geo: SITE,
+    rateCents: 3000,
+    roles: [role()],
+    startAt,
+    status: 'open',
+    title: 'Gala arrival detail',
+    type: 'team',
+    ...overrides,
+  };
+}
+
+/** Picks the member, who accepts. Rank 0 is a seat. */
+export async function hire(owner, roleId, member, rank = 0) {
+  const kind = rank === 0 ? 'primary' : 'backup';
+  const offer = await owner.post('/assignments', { kind, memberId: member.id, rank, roleId });
+  return member.patch(`/assignments/${offer.id}`, { action: 'accept' });
+}
+
+/** An open job of one role with every seat taken. Each person carries their `place`. */
+export async function coveredJob(
+  cordon,
+  { backups = 1, owner = undefined, seats = 1, ...terms } = {},
+) {
+  owner ??= await operator(cordon);
+  const job = await owner.post(
+    '/jobs',
+    posting(cordon, { roles: [role({ count: seats })], ...terms }),
+  );
+  const [{ id: roleId, requiredTypes: licenses }] = job.roles;
+
+  async function hireNew(name, rank) {
+    const member = await contractor(cordon, { home: null, licenses, name });
+    return { ...member, place: await hire(owner, roleId, member, rank) };
+  }
+
+  const team = { backups: [], job, owner, primaries: [], roleId };
+  for (let seat = 0; seat < seats; seat += 1) {
+    team.primaries.push(await hireNew(PRIMARY_NAMES[seat] ?? `Guard ${seat + 1}`, 0));
+  }
+  for (let rank = 1; rank <= backups; rank += 1) {
+    team.backups.push(await hireNew(BACKUP_NAMES[rank - 1], rank));
+  }
+  return { ...team, backup: team.backups[0], primary: team.primaries[0] };
+}
+
+export function confirm(cordon, owner, jobId) {
+  return runChange(cordon.context, owner, async (change) =>
+    confirmJob(change, await lockTeam(change, jobId)),
+  );
+}
+
+/** A covered job, confirmed. */
+export async function staffedJob(cordon, options?) {
+  const team = await coveredJob(cordon, options);
+  await confirm(cordon, team.owner, team.job.id);
+  return team;
+}

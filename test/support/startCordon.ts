@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { plus } from '@cordon/contract/time';
+import { afterAll, beforeAll, inject, vi } from 'vitest';
+
+import { allowBrowser } from '../../dev/server/allowBrowser';
+import { createDatabase, dropDatabase } from '../../dev/server/databases';
+import { startMailCatcher } from '../../dev/server/mailCatcher';
+import { createLog } from '../../server/src/log';
+import { smtpMailer } from '../../server/src/notifications/smtpMailer';
+import { assembleServer } from '../../server/src/start';
+import { testClock } from './testClock';
+
+/** The real server on a database of its own, with real SMTP and a clock that the test moves. */
+export async function startCordon({ parts = {}, ...clockOptions } = {}) {
+  const template = inject('templateDatabase');
+  const database = `${template}_${randomUUID().slice(0, 8)}`;
+  const clock = testClock(clockOptions);
+  const mail = await startMailCatcher();
+  const pushes = [];
+  const server = await assembleServer({
+    clock,
+    databaseUrl: await createDatabase(database, template),
+    log: createLog('error'),
+    mailer: smtpMailer(mail.url, 'Cordon <no-reply@cordon.test>'),
+    push: { send: async (deviceToken, message) => void pushes.push({ deviceToken, message }) },
+    ...parts,
+  });
+  await allowBrowser(server.http);
+  const url = await server.listen('127.0.0.1', 0);
+
+  async function moveTo(instant) {
+    clock.set(instant);
+    await server.sweep();
+  }
+
+  return {
+    advance: (milliseconds) => moveTo(plus(clock.now(), milliseconds)),
+    clock,
+    context: server.context,
+    db: server.context.db,
+    /** Waits until the queued mail, pushes and payouts have each been tried. */
+    drain: () =>
+      vi.waitUntil(
+        async () => {
+          const due = await server.context.pool.query(
+            'select from graphile_worker.jobs where attempts = 0 or locked_at is not null',
+          );
+          return due.rowCount === 0;
+        },
+        { interval: 20, timeout: 30_000 },
+      ),
+    mail,
+    moveTo,
+    pushes,
+    server,
+    async stop() {
+      await server.stop();
+      await mail.stop();
+      await dropDatabase(database);
+    },
+    url,
+  };
+}
+
+/** One server for all the tests of a file. */
+export function sharedCordon(options?) {
+  const cordon = {} as Awaited<ReturnType<typeof startCordon>>;
+  beforeAll(async () => void Object.assign(cordon, await startCordon(options)));
+  afterAll(() => cordon.stop());
+  return cordon;
+}
