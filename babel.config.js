@@ -1,3 +1,4 @@
+const COMPILED_IN = ['CORDON_SERVER_URL', 'EXPO_PUBLIC_USE_RN_FETCH'];
 const RELEASE_SERVER_URL = /^https:\/\/[^\s/?#@]+$/;
 
 module.exports = (api) => {
@@ -14,9 +15,7 @@ module.exports = (api) => {
   return {
     plugins: [
       ['module-resolver', { alias: { '@': './src' } }],
-      ...(bundling
-        ? [['transform-inline-environment-variables', { include: ['CORDON_SERVER_URL'] }]]
-        : []),
+      ...(bundling ? [['transform-inline-environment-variables', { include: COMPILED_IN }]] : []),
     ],
     // React Native's own preset cannot compile zod 4.
     presets: ['babel-preset-expo'],

@@ -7,7 +7,7 @@ import { Viewfinder } from './Viewfinder';
 
 export const photos: Photos = {
   async attach(form, field, { uri }) {
-    // React Native reports a missing file as a network failure, which would be retried forever.
+    // React Native would report a missing file as a network failure.
     if (!(await exists(uri))) {
       throw new Error('This photo is no longer on the phone. Add it again.');
     }
