@@ -48,6 +48,7 @@ export function queryNumber(rule: z.ZodNumber): z.ZodType<number, number | strin
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 export const nothing = z.object({});
+export const reason = text(1, 1000);
 
 export const email = z
   .string()

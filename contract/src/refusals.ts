@@ -6,7 +6,6 @@ import { accountRefusals } from './accounts/refusals';
 import { briefingRefusals } from './briefings/refusals';
 import { chatRefusals } from './chat/refusals';
 import { credentialRefusals } from './credentials/refusals';
-import { detailRefusals } from './details/refusals';
 import { fieldRefusals } from './field/refusals';
 import { jobRefusals } from './jobs/refusals';
 import { marketplaceRefusals } from './marketplace/refusals';
@@ -25,7 +24,7 @@ export const refusals = {
   ...briefingRefusals,
   ...chatRefusals,
   ...credentialRefusals,
-  ...detailRefusals,
+
   ...fieldRefusals,
   ...jobRefusals,
   ...marketplaceRefusals,

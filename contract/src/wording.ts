@@ -70,3 +70,10 @@ export function formatNumber(value: bigint | number): string {
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** "14 m", or "2.4 km" */
+export function formatDistance(meters: number): string {
+  return meters < 1000
+    ? `${Math.round(meters)} m`
+    : `${formatNumber(Math.round(meters / 100) / 10)} km`;
+}

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { defineCall } from '../call';
 import { credentialSchema } from '../credentials/credential';
-import { email, geo, nothing, skills, text, timeZone } from '../fields';
+import { email, geo, id, nothing, skills, text, timeZone } from '../fields';
+import { invitationSchema } from '../organizations/calls';
 import { hourlyRate, memberSchema } from './member';
 
 export const CODE_DIGITS = 6;
@@ -39,11 +40,22 @@ export const signOut = defineCall({
   response: nothing,
 });
 
-const identity = z.object({ name: text(1, 100), region: text(1, 100), timeZone });
+export const organizationName = text(1, 120);
+export const identity = z.object({ name: text(1, 100), region: text(1, 100), timeZone });
 
 const onboardingSchema = z.discriminatedUnion('role', [
   identity.extend({ role: z.literal('contractor'), skills, hourlyRate, homeGeo: geo.nullish() }),
-  identity.extend({ role: z.literal('operator'), organizationName: text(1, 120) }),
+  identity
+    .extend({
+      role: z.literal('operator'),
+      organizationName: organizationName.optional(),
+      invitationId: id.optional(),
+    })
+    .refine((operator) => operator.organizationName ?? operator.invitationId, {
+      error: 'This is required.',
+      path: ['organizationName'],
+    }),
+  identity.extend({ role: z.literal('viewer'), invitationId: id }),
 ]);
 export type Onboarding = z.output<typeof onboardingSchema>;
 
@@ -60,6 +72,11 @@ const meSchema = z.object({
   email: z.string(),
   member: memberSchema.nullable(),
   credentials: z.array(credentialSchema),
+  missing: z
+    .array(z.enum(['credential', 'organization']))
+    .describe('What approval still needs from the member'),
+  invitations: z.array(invitationSchema),
+  organization: z.object({ id: z.string(), name: z.string(), ownerId: z.string() }).nullable(),
 });
 export type Me = z.output<typeof meSchema>;
 
@@ -69,4 +86,32 @@ export const getMe = defineCall({
   path: '/me',
   access: 'account',
   response: meSchema,
+});
+
+const profileEdit = identity.extend({ skills, hourlyRate, homeGeo: geo.nullable() }).partial();
+export type ProfileEdit = z.output<typeof profileEdit>;
+
+export const editProfile = defineCall({
+  summary: 'Change one’s own profile',
+  method: 'PATCH',
+  path: '/me',
+  access: 'member',
+  body: profileEdit,
+  response: memberSchema,
+});
+
+export const checkDeletion = defineCall({
+  summary: 'What stands in the way of deleting this account',
+  method: 'GET',
+  path: '/me/deletion',
+  access: 'account',
+  response: z.object({ obstacles: z.array(z.string()) }),
+});
+
+export const deleteAccount = defineCall({
+  summary: 'Delete this account. Audit and payment records stay',
+  method: 'DELETE',
+  path: '/me',
+  access: 'account',
+  response: nothing,
 });

@@ -26,6 +26,8 @@ export const memberSchema = z.object({
   hourlyRate: z.number(),
   homeGeo: geo.nullable(),
   reviewNote: z.string().nullable(),
+  completedDeployments: z.number(),
+  rating: z.number().nullable(),
   createdAt: stamp,
 });
 export type Member = z.output<typeof memberSchema>;

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
 import { stamp } from '../fields';
-import { DAY } from '../time';
 import { licenseType } from './licenses';
-
-export const EXPIRY_WARNING = 30 * DAY;
 
 export const credentialStatus = z.enum(['submitted', 'verified', 'rejected', 'expired']);
 export type CredentialStatus = z.output<typeof credentialStatus>;

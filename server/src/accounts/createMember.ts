@@ -1,14 +1,18 @@
 import type { Onboarding } from '@cordon/contract/accounts/calls';
 import type { Change } from '../database/change';
+import type { Session } from './sessions';
 import type { MemberRow } from './tables';
 
-import { Refusal } from '../Refusal';
+import { skillKey } from '@cordon/contract/fields';
 
-const HOME_PIN_DECIMALS = 2;
+import { takeInvitation } from '../organizations/invitations';
+import { foundOrganization } from '../organizations/membership';
+import { found, invalidField, Refusal } from '../Refusal';
+import { storedHome } from './members';
 
 export async function createMember(
   change: Change,
-  accountId: string,
+  { accountId, email }: Pick<Session, 'accountId' | 'email'>,
   onboarding: Onboarding,
 ): Promise<MemberRow> {
   const { name, region, role, timeZone } = onboarding;
@@ -23,9 +27,9 @@ export async function createMember(
       status: 'pending_review',
       timeZone,
       ...(onboarding.role === 'contractor' && {
-        homeLat: blur(onboarding.homeGeo?.lat),
-        homeLng: blur(onboarding.homeGeo?.lng),
+        ...storedHome(onboarding.homeGeo),
         hourlyRate: onboarding.hourlyRate,
+        skillKeys: onboarding.skills.map(skillKey),
         skills: onboarding.skills,
       }),
     })
@@ -36,25 +40,16 @@ export async function createMember(
     throw new Refusal('already_onboarded');
   }
   change.auditMember(member.id, { summary: `${name} applied to join`, type: 'member.joined' });
-  return onboarding.role === 'operator'
-    ? foundOrganization(change, member, onboarding.organizationName)
-    : member;
-}
 
-async function foundOrganization(
-  { db }: Change,
-  owner: MemberRow,
-  name: string,
-): Promise<MemberRow> {
-  const { id: orgId } = await db
-    .insertInto('organizations')
-    .values({ name, ownerId: owner.id })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await db.updateTable('members').set({ orgId }).where('id', '=', owner.id).execute();
-  return { ...owner, orgId };
-}
-
-function blur(degrees: number | undefined): null | number {
-  return degrees === undefined ? null : Number(degrees.toFixed(HOME_PIN_DECIMALS));
+  if (onboarding.role === 'contractor') {
+    return member;
+  }
+  if (onboarding.role === 'operator' && !onboarding.invitationId) {
+    return foundOrganization(change, member, found(onboarding.organizationName));
+  }
+  const invited = await takeInvitation(change, member, email, found(onboarding.invitationId));
+  if (invited.role !== role) {
+    throw invalidField('role', `This invitation is to join as ${invited.role}.`);
+  }
+  return invited;
 }

@@ -1,10 +1,15 @@
 import type { Member } from '@cordon/contract/accounts/member';
 import type { Geo } from '@cordon/contract/geo';
+import type { AuditEntry } from '../audit/sealEvent';
 import type { Change } from '../database/change';
 import type { MemberRow } from './tables';
 
+import { skillKey } from '@cordon/contract/fields';
+
 import { rooms } from '../live/rooms';
 import { found, Refusal } from '../Refusal';
+
+const HOME_PIN_DECIMALS = 2;
 
 /** The lock order everywhere: the member being changed, then jobs in id order. */
 export async function lockMember({ db }: Change, id: string): Promise<MemberRow> {
@@ -18,8 +23,38 @@ export async function lockMember({ db }: Change, id: string): Promise<MemberRow>
   );
 }
 
+/** For the caller: a suspension may have landed while their call waited for the lock. */
+export async function lockActiveMember(change: Change, id: string): Promise<void> {
+  if ((await lockMember(change, id)).status !== 'active') {
+    throw new Refusal('suspended');
+  }
+}
+
 export function homeOf({ homeLat, homeLng }: MemberRow): Geo | null {
   return homeLat === null || homeLng === null ? null : { lat: homeLat, lng: homeLng };
+}
+
+/** The home pin's columns. It is rounded first, so that not even the database knows the house. */
+export function storedHome(pin: Geo | null = null): Pick<MemberRow, 'homeLat' | 'homeLng'> {
+  const blur = (degrees: number): number => Number(degrees.toFixed(HOME_PIN_DECIMALS));
+  return { homeLat: pin && blur(pin.lat), homeLng: pin && blur(pin.lng) };
+}
+
+/** The only way that a member's row changes by someone's decision. The member must be locked. */
+export async function updateMember(
+  change: Change,
+  member: MemberRow,
+  values: Partial<MemberRow>,
+  entry: AuditEntry,
+): Promise<MemberRow> {
+  change.auditMember(member.id, entry);
+  announceAccountChange(change, member.id);
+  return change.db
+    .updateTable('members')
+    .set({ ...values, revision: member.revision + 1, skillKeys: values.skills?.map(skillKey) })
+    .where('id', '=', member.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function organizationOf({ orgId }: MemberRow): string {

@@ -28,7 +28,8 @@ const FIND_SESSION = `
     m.id, m.auth_id "authId", m.role, m.org_id "orgId", m.sees_all_jobs "seesAllJobs", m.name,
     m.region, m.time_zone "timeZone", m.status, m.skills, m.hourly_rate "hourlyRate",
     m.home_lat "homeLat", m.home_lng "homeLng", m.review_note "reviewNote",
-    m.created_at "createdAt"
+    m.revision, m.completed_deployments "completedDeployments", m.rating,
+    m.approved_at "approvedAt", m.created_at "createdAt"
   from sessions s
   join accounts a on a.id = s.account_id
   left join members m on m.auth_id = s.account_id

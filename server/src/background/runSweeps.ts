@@ -13,13 +13,26 @@ interface Sweeper {
 /** Each sweep keeps its own pace, so a slow one delays no other. */
 export function runSweeps(context: Context, sweeps: Sweep[]): Sweeper {
   const running = new Map<Sweep, Promise<number>>();
-  let timer: NodeJS.Timeout | undefined;
+  let timers: NodeJS.Timeout[] = [];
+
+  const finishedAt = new Map<Sweep, number>();
+
+  function observeLateness(sweep: Sweep): void {
+    const now = performance.now();
+    const lateness = now - (finishedAt.get(sweep) ?? now) - (sweep.every ?? SECOND);
+    context.metrics.sweepLateness.observe({ sweep: sweep.name }, Math.max(0, lateness) / SECOND);
+    finishedAt.set(sweep, now);
+  }
 
   function run(sweep: Sweep): Promise<number> {
     const pass =
       running.get(sweep) ??
       sweep
         .run(context)
+        .then((settled) => {
+          observeLateness(sweep);
+          return settled;
+        })
         .catch((error: unknown) => {
           context.log.error({ err: error, sweep: sweep.name }, 'sweep failed');
           return 0;
@@ -44,14 +57,12 @@ export function runSweeps(context: Context, sweeps: Sweep[]): Sweeper {
       catchingUp -= 1;
     },
     start() {
-      timer = setInterval(() => {
-        if (catchingUp === 0) {
-          sweeps.forEach((sweep) => void run(sweep));
-        }
-      }, SECOND);
+      timers = sweeps.map((sweep) =>
+        setInterval(() => catchingUp === 0 && run(sweep), sweep.every ?? SECOND),
+      );
     },
     async stop() {
-      clearInterval(timer);
+      timers.forEach(clearInterval);
       await Promise.all(running.values());
     },
   };

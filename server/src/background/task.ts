@@ -4,6 +4,8 @@ import type { Database } from '../database/tables';
 import { sql } from 'kysely';
 
 export interface QueuedTask {
+  /** Holds it back for this many seconds. */
+  delay?: number;
   identifier: string;
   payload: unknown;
   /** Lower goes first. */
@@ -28,7 +30,10 @@ export async function queueTasks(db: Database, tasks: QueuedTask[]): Promise<voi
   if (tasks.length > 0) {
     await sql`
       select from graphile_worker.add_jobs(array(
-        select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(tasks)})
+        select jsonb_populate_record(
+          null::graphile_worker.job_spec,
+          task || jsonb_build_object('run_at', now() + (task ->> 'delay')::float * interval '1 s')
+        ) from jsonb_array_elements(${JSON.stringify(tasks)}) task
       ))`.execute(db);
   }
 }

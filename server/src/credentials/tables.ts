@@ -8,6 +8,8 @@ export interface CredentialTables {
     id: Generated<string>;
     photoId: null | string;
     reviewerName: null | string;
+    revision: Generated<number>;
+    warned: Generated<boolean>;
   };
   photos: {
     digest: Buffer;

@@ -32,6 +32,9 @@ export interface Change {
   queue(task: QueuedTask): void;
 }
 
+// PostgreSQL takes at most 65,535 parameters in one statement.
+const EVENTS_IN_A_STATEMENT = 1000;
+
 export const SERVER: Actor = { id: null, name: 'Cordon' };
 
 export async function runChange<Result>(
@@ -62,9 +65,9 @@ export async function runChange<Result>(
     });
     await queueTasks(db, tasks);
     // Last, and in one order: a trail's head is then locked briefly, and never in a cycle.
-    if (events.length > 0) {
-      events.sort((a, b) => a.trailId.localeCompare(b.trailId));
-      await db.insertInto('auditEvents').values(events).execute();
+    events.sort((a, b) => a.trailId.localeCompare(b.trailId));
+    while (events.length > 0) {
+      await db.insertInto('auditEvents').values(events.splice(0, EVENTS_IN_A_STATEMENT)).execute();
     }
     return outcome;
   });

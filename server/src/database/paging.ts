@@ -1,5 +1,9 @@
-import type { Page } from '@cordon/contract/paging';
-import type { z } from 'zod';
+import type { Page, PageQuery } from '@cordon/contract/paging';
+import type { SelectQueryBuilder } from 'kysely';
+
+import { id, instant } from '@cordon/contract/fields';
+import { sql } from 'kysely';
+import { z } from 'zod';
 
 import { invalidField } from '../Refusal';
 
@@ -19,4 +23,36 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
     items: rows.slice(0, limit),
     nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
+}
+
+const timeAndId = z.tuple([instant, id]);
+
+interface TimeOrder {
+  /** The instant column, and the id column that breaks its ties. */
+  by: [time: string, id: string];
+  newestFirst?: boolean;
+}
+
+/** One page of any query, in order of time. */
+export async function pageByTime<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { by, newestFirst = false }: TimeOrder,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> {
+  const [time, tiebreak] = [sql.ref(by[0]), sql.ref(by[1])];
+  const direction = newestFirst ? 'desc' : 'asc';
+  const after = readCursor(timeAndId, cursor);
+  const rest = after
+    ? query.where(sql`(${time}, ${tiebreak})`, newestFirst ? '<' : '>', sql`(${sql.join(after)})`)
+    : query;
+  const rows = await rest
+    .select([time.as('pageTime'), tiebreak.as('pageId')])
+    .orderBy(time, direction)
+    .orderBy(tiebreak, direction)
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows as ({ pageId: string; pageTime: string } & Row)[], limit, (row) => [
+    row.pageTime,
+    row.pageId,
+  ]);
 }

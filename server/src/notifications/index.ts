@@ -2,7 +2,7 @@ import type { Feature } from '../feature';
 
 import * as calls from '@cordon/contract/notifications/calls';
 
-import { route } from '../http/route';
+import { action, route } from '../http/route';
 import { sendMail, sendPush } from './deliveries';
 import { countUnread, listNotifications, markRead, registerDevice } from './inbox';
 
@@ -12,14 +12,10 @@ export const notifications: Feature = {
       listNotifications(db, member.id, query),
     ),
     route(calls.countUnread, ({ db, member }) => countUnread(db, member.id)),
-    route(calls.markRead, async ({ body, member, transact }) => {
-      await transact((change) => markRead(change, member.id, body.id));
-      return {};
-    }),
-    route(calls.registerDevice, async ({ body, session, transact }) => {
-      await transact((change) => registerDevice(change, session, body.deviceToken));
-      return {};
-    }),
+    action(calls.markRead, (change, { body, member }) => markRead(change, member.id, body.id)),
+    action(calls.registerDevice, (change, { body, session }) =>
+      registerDevice(change, session, body.deviceToken),
+    ),
   ],
   tasks: [sendMail, sendPush],
 };

@@ -27,8 +27,12 @@ create table credentials (
   reviewed_at timestamptz,
   reviewer_name text,
   rejection_reason text,
+  revision integer not null default 0,
+  warned boolean not null default false,
   created_at timestamptz not null
 );
 create index on credentials (member_id);
 create index on credentials (photo_id);
+create index on credentials (warned, lapses_at) where status = 'verified';
+create index on credentials (created_at) where status = 'submitted';
 `;

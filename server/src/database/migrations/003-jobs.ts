@@ -1,9 +1,17 @@
 export const createJobs = `
+create table details (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null references organizations,
+  request_id uuid,
+  title text not null,
+  unique (org_id, request_id)
+);
+
 create table jobs (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null references organizations,
   request_id uuid,
-  detail_id uuid,
+  detail_id uuid references details,
   type text not null check (type in ('solo', 'team', 'hot')),
   title text not null,
   description text not null,
@@ -29,9 +37,13 @@ create table jobs (
   published_at timestamptz,
   confirmed_at timestamptz,
   finished_at timestamptz,
+  unconfirmed_warning_at timestamptz,
   unique (org_id, request_id)
 );
 create index on jobs (org_id, start_at, id);
+create index on jobs (org_id, status, start_at, id);
+create index on jobs (detail_id) where detail_id is not null;
+create index on jobs (unconfirmed_warning_at) where status = 'open';
 create index on jobs (status, start_at) where status in ('open', 'staffed');
 create index on jobs (status, end_at) where status in ('open', 'active');
 
@@ -45,6 +57,7 @@ create table roles (
   required_types text[] not null,
   skills text[] not null,
   rate_cents integer not null check (rate_cents > 0),
+  backup_limit smallint not null default 3,
   lost_seats smallint[] not null default '{}'
 );
 create index on roles (job_id, position);

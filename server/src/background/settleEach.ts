@@ -1,0 +1,27 @@
+import type { Context } from '../context';
+import type { Change } from '../database/change';
+
+import pLimit from 'p-limit';
+
+import { runChange, SERVER } from '../database/change';
+
+const AT_ONCE = 4;
+
+/**
+ * Gives each due thing a transaction of its own, so that one failure delays only that thing.
+ * `settle` resolves to whether it changed anything, and this to how many did.
+ */
+export async function settleEach(
+  context: Context,
+  due: { id: string }[],
+  settle: (change: Change, id: string) => Promise<boolean>,
+  atOnce = AT_ONCE,
+): Promise<number> {
+  const settled = await pLimit(atOnce).map(due, ({ id }) =>
+    runChange(context, SERVER, (change) => settle(change, id)).catch((error: unknown) => {
+      context.log.error({ err: error, id }, 'deadline failed');
+      return false;
+    }),
+  );
+  return settled.filter(Boolean).length;
+}
