@@ -19,7 +19,7 @@ export const jobReach = z.enum(['everyone', 'trusted_first', 'trusted_only']);
 /** Published and not yet finished: places can be taken and lost. */
 export const LIVE_STATUSES: readonly JobStatus[] = ['open', 'staffed', 'active'];
 
-const roleSchema = z.object({
+const listedRole = z.object({
   id: z.string(),
   jobId: z.string(),
   name: z.string(),
@@ -28,8 +28,15 @@ const roleSchema = z.object({
   requiredTypes: z.array(requirableType),
   skills: z.array(z.string()),
   rateCents: z.number().describe('The role’s own rate, or else the job’s'),
-  seatsLeft: z.number(),
   eligibility: eligibilitySchema.optional().describe('For a contractor'),
+});
+
+export const applicationStatus = z.enum(['pending', 'shortlisted', 'rejected']);
+
+const roleSchema = listedRole.extend({
+  seatsLeft: z.number(),
+  backupsLeft: z.number(),
+  application: applicationStatus.optional().describe('Where a contractor’s own application stands'),
   team: z
     .array(
       assignmentSchema.pick({
@@ -51,7 +58,8 @@ const roleSchema = z.object({
 });
 export type Role = z.output<typeof roleSchema>;
 
-export const jobSchema = z.object({
+/** A job as the marketplace shows it, with nothing of its team. */
+export const listingSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   organizationName: z.string(),
@@ -75,6 +83,11 @@ export const jobSchema = z.object({
   status: jobStatus,
   createdBy: z.string(),
   confirmedAt: stamp.nullable(),
+  roles: z.array(listedRole),
+});
+export type Listing = z.output<typeof listingSchema>;
+
+export const jobSchema = listingSchema.extend({
   roles: z.array(roleSchema),
   ownAssignment: assignmentSchema.optional().describe('A contractor’s place, or newest offer'),
 });

@@ -5,15 +5,15 @@ import { cents, geo, id, instant, skills, text, timeZone } from '../fields';
 import { DAY, elapsed } from '../time';
 import { detailType, jobReach, jobType } from './job';
 
-const MAX_ROLES = 20;
-const MAX_SEATS = 20;
+export const MAX_ROLES = 20;
+export const MAX_SEATS = 20;
 const MAX_DESCRIPTION = 10_000;
 const MAX_RATE_CENTS = 1_000_000;
 export const MAX_JOB_LENGTH = 31 * DAY;
 
-const rateCents = cents(1, MAX_RATE_CENTS);
+export const rateCents = cents(1, MAX_RATE_CENTS);
 
-const postedRole = z
+export const postedRole = z
   .object({
     name: text(1, 80),
     detailType,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { byId, id } from '../fields';
+import { byId, id, nothing, reason } from '../fields';
 import { assignmentKind, assignmentSchema, MAX_BACKUPS } from './assignment';
 
 const pickSchema = z
@@ -35,4 +35,42 @@ export const answerAssignment = defineCall({
   params: byId,
   body: answerSchema,
   response: assignmentSchema,
+});
+
+export const releaseAssignment = defineCall({
+  summary: 'Release someone from their place, or take an offer back',
+  method: 'POST',
+  path: '/assignments/:id/release',
+  access: ['operator'],
+  params: byId,
+  body: z.object({ reason }),
+  response: assignmentSchema,
+});
+
+export const confirmReady = defineCall({
+  summary: 'Answer the ready check',
+  method: 'POST',
+  path: '/assignments/:id/ready',
+  access: ['contractor'],
+  params: byId,
+  response: assignmentSchema,
+});
+
+export const orderBackups = defineCall({
+  summary: 'Put a role’s accepted backups in a new order',
+  method: 'PUT',
+  path: '/roles/:id/backups',
+  access: ['operator'],
+  params: byId,
+  body: z.object({ assignmentIds: z.array(id).max(MAX_BACKUPS) }),
+  response: nothing,
+});
+
+export const findCover = defineCall({
+  summary: 'Send matched offers with the 2-hour window, for a role that is short',
+  method: 'POST',
+  path: '/roles/:id/cover',
+  access: ['operator'],
+  params: byId,
+  response: z.object({ offered: z.number() }),
 });

@@ -1,7 +1,7 @@
 import type { Assignment } from './assignment';
 
 import { counted } from '../wording';
-import { holdsSeat, standsBy } from './assignment';
+import { holdsSeat, MAX_BACKUPS, standsBy } from './assignment';
 
 /** What a role lacks before its job can be confirmed, as a sentence. Null when it is covered. */
 export function coverageGap(
@@ -14,4 +14,12 @@ export function coverageGap(
     !assignments.some(standsBy) && 'an accepted backup',
   ].filter(Boolean);
   return needs.length > 0 ? `${role.name} needs ${needs.join(' and ')}` : null;
+}
+
+/** The rank after every backup who has accepted or been asked, or the last one if none is left. */
+export function nextBackupRank(
+  assignments: Pick<Assignment, 'kind' | 'rank' | 'status'>[],
+): number {
+  const spokenFor = assignments.filter((other) => standsBy(other) || other.status === 'offered');
+  return Math.min(MAX_BACKUPS, Math.max(0, ...spokenFor.map(({ rank }) => rank)) + 1);
 }

@@ -13,10 +13,14 @@ import { sendMatchedOffers } from '../staffing/matchOffers';
 import { moveAssignment } from '../staffing/moveAssignment';
 import { checkInDeadline } from '../staffing/rules';
 import { closeOffer } from '../staffing/sendOffers';
-import { assignmentsIn } from '../staffing/team';
+import { assignmentsIn, placeHolders } from '../staffing/team';
 
 export async function publishJob(change: Change, team: Team): Promise<void> {
   await moveJob(change, team, { publishedAt: change.now, status: 'open' }, 'Job published');
+  await offerEveryRole(change, team);
+}
+
+export async function offerEveryRole(change: Change, team: Team): Promise<void> {
   for (const role of team.roles) {
     await sendMatchedOffers(change, team, role);
   }
@@ -42,17 +46,13 @@ export async function confirmJob(change: Change, team: Team): Promise<void> {
       { summary: `${place.memberName} confirmed`, type: 'assignment.confirmed' },
     );
   }
-  await notify(
-    change,
-    places.map(({ memberId }) => memberId),
-    {
-      body: `The job is funded and your place is confirmed, ${formatShift(job)}.`,
-      email: true,
-      kind: 'job_confirmed',
-      subject: { id: job.id, type: 'job' },
-      title: `Confirmed: ${job.title}`,
-    },
-  );
+  await notify(change, placeHolders(team), {
+    body: `The job is funded and your place is confirmed, ${formatShift(job)}.`,
+    email: true,
+    kind: 'job_confirmed',
+    subject: { id: job.id, type: 'job' },
+    title: `Confirmed: ${job.title}`,
+  });
 }
 
 /** At the first check-in or at the start. Resolves to whether the job had been waiting. */

@@ -3,77 +3,65 @@ import type { MemberRow } from '../accounts/tables';
 import type { Change } from '../database/change';
 import type { Team } from '../staffing/team';
 
-import { snapToGrid } from '@cordon/contract/geo';
 import { formatShift } from '@cordon/contract/wording';
-import zoneAt from '@photostructure/tz-lookup';
 
 import { organizationOf } from '../accounts/members';
-import { invalidField } from '../Refusal';
 import { teamOf } from '../staffing/team';
 import { publishJob } from './lifecycle';
+import { requireNotOver, roleTermsOf, termsOf } from './terms';
+import { firstWarningFor } from './warnUnconfirmed';
 
 export async function postJob(
   change: Change,
   operator: MemberRow,
   posting: Posting,
+  detailId?: string,
 ): Promise<Team> {
   const { db, now } = change;
-  const { geo, roles, status, ...terms } = posting;
+  const { description, requestId, title } = posting;
   const orgId = organizationOf(operator);
-  if (status === 'open' && posting.endAt <= now) {
-    throw invalidField('endAt', 'This job would already be over. Choose a later end.');
-  }
+  requireNotOver(posting, now);
 
-  const grid = snapToGrid(geo);
   const job = await db
     .insertInto('jobs')
     .values({
-      ...terms,
-      ...geo,
+      ...termsOf(posting),
       createdAt: now,
       createdBy: operator.id,
-      gridLat: grid.lat,
-      gridLng: grid.lng,
+      description,
+      detailId,
       orgId,
-      standbyCents: terms.standbyCents ?? 0,
+      requestId,
       status: 'draft',
-      timeZone: terms.timeZone ?? zoneAt(geo.lat, geo.lng),
+      title,
+      unconfirmedWarningAt: firstWarningFor(posting),
     })
     .onConflict((conflict) => conflict.columns(['orgId', 'requestId']).doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!job) {
-    const earlier = await db
+    const earlier = db
       .selectFrom('jobs')
       .selectAll()
-      .where((where) => where.and({ orgId, requestId: posting.requestId }))
-      .executeTakeFirstOrThrow();
-    return teamOf(db, earlier);
+      .where((where) => where.and({ orgId, requestId }));
+    return teamOf(db, await earlier.executeTakeFirstOrThrow());
   }
 
-  const team: Team = {
-    assignments: [],
-    job,
-    roles: await db
-      .insertInto('roles')
-      .values(
-        roles.map((role, position) => ({
-          ...role,
-          jobId: job.id,
-          position,
-          rateCents: role.rateCents ?? job.rateCents,
-        })),
-      )
-      .returningAll()
-      .execute(),
-  };
+  const roles = await db
+    .insertInto('roles')
+    .values(roleTermsOf(posting).map((role) => ({ ...role, jobId: job.id })))
+    .returningAll()
+    .execute();
+  await db.insertInto('chats').values({ id: job.id, lastAt: now, orgId }).execute();
   change.audit(job, {
-    detail: `${job.title} · ${formatShift(job)}`,
-    payload: { endAt: job.endAt, startAt: job.startAt },
+    detail: `${title} · ${formatShift(job)}`,
+    payload: { detailId, endAt: job.endAt, startAt: job.startAt },
     summary: 'Job created',
     type: 'job.created',
   });
-  if (status === 'open') {
+
+  const team = { assignments: [], job, roles };
+  if (posting.status === 'open') {
     await publishJob(change, team);
   }
   return team;

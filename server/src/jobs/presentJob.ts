@@ -1,54 +1,98 @@
 import type { Job, Role } from '@cordon/contract/jobs/job';
-import type { License } from '@cordon/contract/staffing/eligibility';
 import type { MemberRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
 import type { Team } from '../staffing/team';
 import type { Sight } from './sightOf';
-import type { RoleRow } from './tables';
 
-import { distanceKm } from '@cordon/contract/geo';
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
-import { judgeEligibility } from '@cordon/contract/staffing/eligibility';
 
-import { homeOf } from '../accounts/members';
-import { credentialsOf } from '../credentials/credentialsOf';
 import { found } from '../Refusal';
-import { openSeats } from '../staffing/rules';
-import { assignmentsIn } from '../staffing/team';
+import { backupsInOrder, openSeats } from '../staffing/rules';
+import { assignmentsIn, roleOf } from '../staffing/team';
+import { presentListing, readerOf } from './presentListing';
 import { sightOf } from './sightOf';
 
 /** The job as this member may see it. */
 export async function presentJob(db: Database, member: MemberRow, team: Team): Promise<Job> {
-  const { job } = team;
-  const sight = found(await sightOf(db, member, team));
-  const organization = await db
-    .selectFrom('organizations')
-    .select('name')
-    .where('id', '=', job.orgId)
-    .executeTakeFirstOrThrow();
-  const licenses = member.role === 'contractor' ? await credentialsOf(db, member.id) : undefined;
-  const own = team.assignments.filter(({ memberId }) => memberId === member.id);
-  const exact = sight !== 'marketplace';
-  const geo = exact ? { lat: job.lat, lng: job.lng } : { lat: job.gridLat, lng: job.gridLng };
-  const home = homeOf(member);
-  return {
-    ...job,
-    address: exact ? job.address : null,
-    distanceKm: home && Math.round(distanceKm(home, geo)),
-    geo,
-    organizationName: organization.name,
-    ownAssignment: own.find(holdsPlace) ?? own.at(-1),
-    roles: team.roles.map((role) => presentRole(team, role, sight, licenses)),
-  };
+  const [job] = await presentJobs(db, member, [team]);
+  return found(job);
 }
 
-function presentRole(team: Team, role: RoleRow, sight: Sight, licenses?: License[]): Role {
-  const assignments = assignmentsIn(team, role.id);
+/** A few queries, however many jobs. Pass `knownSight` where the jobs' own query decided it. */
+export async function presentJobs(
+  db: Database,
+  member: MemberRow,
+  teams: Team[],
+  knownSight?: Sight,
+): Promise<Job[]> {
+  if (teams.length === 0) {
+    return [];
+  }
+  const reader = await readerOf(db, member);
+  const firms = await db
+    .selectFrom('organizations')
+    .select(['id', 'name'])
+    .where(
+      'id',
+      'in',
+      teams.map(({ job }) => job.orgId),
+    )
+    .execute();
+  const firmNames = new Map(firms.map(({ id, name }) => [id, name]));
+  const applied = await applicationsOf(db, member, teams);
+
+  const jobs: Job[] = [];
+  for (const team of teams) {
+    const sight = knownSight ?? found(await sightOf(db, member, team));
+    const source = {
+      ...team.job,
+      organizationName: found(firmNames.get(team.job.orgId)),
+      roles: team.roles,
+    };
+    const listing = presentListing(source, reader, sight !== 'marketplace');
+    const own = team.assignments.filter(({ memberId }) => memberId === member.id);
+    jobs.push({
+      ...listing,
+      ownAssignment: own.find(holdsPlace) ?? own.at(-1),
+      roles: listing.roles.map((role) => ({
+        ...role,
+        ...staffingOf(team, role.id, sight),
+        application: applied.get(role.id),
+      })),
+    });
+  }
+  return jobs;
+}
+
+function staffingOf(
+  team: Team,
+  roleId: string,
+  sight: Sight,
+): Pick<Role, 'assignments' | 'backupsLeft' | 'gap' | 'seatsLeft' | 'team'> {
+  const role = roleOf(team, roleId);
+  const assignments = assignmentsIn(team, roleId);
   return {
-    ...role,
-    eligibility: licenses && judgeEligibility(licenses, role.requiredTypes, team.job),
+    backupsLeft: role.backupLimit - backupsInOrder(assignments).length,
     seatsLeft: openSeats(role, assignments).length,
     ...(sight === 'organization' && { assignments, gap: role.lostSeats.length > 0 }),
     ...(sight === 'team' && { team: assignments.filter(holdsPlace) }),
   };
+}
+
+async function applicationsOf(
+  db: Database,
+  member: MemberRow,
+  teams: Team[],
+): Promise<Map<string, Role['application']>> {
+  const query = db
+    .selectFrom('applications')
+    .select(['roleId', 'status'])
+    .where('memberId', '=', member.id)
+    .where(
+      'jobId',
+      'in',
+      teams.map(({ job }) => job.id),
+    );
+  const applications = member.role === 'contractor' ? await query.execute() : [];
+  return new Map(applications.map(({ roleId, status }) => [roleId, status]));
 }

@@ -3,7 +3,8 @@ import type { Change } from '../database/change';
 import type { RoleRow } from '../jobs/tables';
 import type { Team } from './team';
 
-import { holdsPlace, MAX_BACKUPS, standsBy } from '@cordon/contract/staffing/assignment';
+import { holdsPlace } from '@cordon/contract/staffing/assignment';
+import { nextBackupRank } from '@cordon/contract/staffing/coverage';
 
 import { notifyOperators } from '../notifications/notify';
 import { Refusal } from '../Refusal';
@@ -12,7 +13,7 @@ import { clearGap } from './lostSeats';
 import { moveAssignment } from './moveAssignment';
 import { answerNotice } from './notices';
 import { rankBackups } from './rankBackups';
-import { backupsInOrder, checkInDeadline, openSeats } from './rules';
+import { backupsInOrder, checkInDeadline, openSeats, requireBackupRoom } from './rules';
 import { assignmentsIn, roleOf } from './team';
 import { isBookedElsewhere, requireEligible } from './vet';
 
@@ -71,15 +72,11 @@ async function nextBackupPosition(
 ): Promise<Partial<Assignment>> {
   const inRole = assignmentsIn(team, offer.roleId);
   const waiting = backupsInOrder(inRole);
-  if (waiting.length >= MAX_BACKUPS) {
-    throw new Refusal('backups_full');
-  }
-  if (offer.kind === 'backup' && waiting.every(({ rank }) => rank !== offer.rank)) {
-    return {};
-  }
-  const spokenFor = inRole.filter((other) => standsBy(other) || other.status === 'offered');
-  const rank = Math.max(...spokenFor.map((other) => other.rank)) + 1;
-  if (rank <= MAX_BACKUPS) {
+  requireBackupRoom(roleOf(team, offer.roleId), inRole);
+  const rank = [offer.rank, nextBackupRank(inRole)].find(
+    (wanted) => wanted > 0 && waiting.every((other) => other.rank !== wanted),
+  );
+  if (rank) {
     return { rank };
   }
   await rankBackups(change, team, waiting);

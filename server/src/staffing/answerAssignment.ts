@@ -5,7 +5,7 @@ import type { Team } from './team';
 
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
 
-import { lockMember } from '../accounts/members';
+import { lockActiveMember } from '../accounts/members';
 import { notifyOperators } from '../notifications/notify';
 import { found, Refusal } from '../Refusal';
 import { acceptOffer } from './acceptOffer';
@@ -13,8 +13,19 @@ import { losePlace } from './losePlace';
 import { sendNextWave } from './matchOffers';
 import { moveAssignment } from './moveAssignment';
 import { answerNotice } from './notices';
-import { isStaffable } from './rules';
-import { jobIdOf, lockTeam, roleOf } from './team';
+import { requireStaffable } from './rules';
+import { assignmentOf, jobIdOf, lockTeam, roleOf } from './team';
+
+export async function lockOwnAssignment(
+  change: Change,
+  memberId: string,
+  id: string,
+): Promise<{ assignment: Assignment; team: Team }> {
+  await lockActiveMember(change, memberId);
+  const team = await lockTeam(change, await jobIdOf(change.db, 'assignments', id));
+  const assignment = assignmentOf(team, id);
+  return found(assignment.memberId === memberId && { assignment, team });
+}
 
 export async function answerAssignment(
   change: Change,
@@ -22,15 +33,7 @@ export async function answerAssignment(
   id: string,
   { action, as }: Answer,
 ): Promise<Assignment> {
-  const member = await lockMember(change, memberId);
-  // A suspension may have landed while this call waited for the lock.
-  if (member.status !== 'active') {
-    throw new Refusal('suspended');
-  }
-  const team = await lockTeam(change, await jobIdOf(change.db, 'assignments', id));
-  const assignment = found(
-    team.assignments.find((own) => own.id === id && own.memberId === memberId),
-  );
+  const { assignment, team } = await lockOwnAssignment(change, memberId, id);
 
   if (action === 'withdraw') {
     return withdraw(change, team, assignment);
@@ -66,11 +69,6 @@ function withdraw(change: Change, team: Team, place: Assignment): Promise<Assign
   if (!holdsPlace(place)) {
     throw new Refusal('no_place');
   }
-  if (!isStaffable(team.job, change.now)) {
-    throw new Refusal(
-      'wrong_job_state',
-      'This job has ended, so there is nothing to withdraw from.',
-    );
-  }
+  requireStaffable(team.job, change.now);
   return losePlace(change, team, place, 'withdrew');
 }

@@ -9,7 +9,7 @@ import { moveAssignment } from './moveAssignment';
 import * as notices from './notices';
 import { backupsInOrder, checkInDeadline, isStaffable } from './rules';
 import { assignmentsIn, roleOf } from './team';
-import { vet } from './vet';
+import { vetPlace } from './vet';
 
 const LOSSES = {
   ineligible: 'is no longer licensed for the role',
@@ -68,8 +68,9 @@ export async function activateBackup(
   cause: string,
 ): Promise<boolean> {
   const { job } = team;
-  for (const backup of backupsInOrder(assignmentsIn(team, role.id))) {
-    const { credentials, ok } = await vet(change.db, backup.memberId, job, role);
+  const waiting = backupsInOrder(assignmentsIn(team, role.id));
+  for (const backup of waiting.filter(({ endAt }) => endAt > change.now)) {
+    const { credentials, ok } = await vetPlace(change.db, team, backup);
     if (!ok) {
       await losePlace(change, team, backup, 'ineligible');
       continue;

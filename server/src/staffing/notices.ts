@@ -19,7 +19,7 @@ export function offerNotice(
     email: true,
     kind: 'offer',
     subject: { id: job.id, type: 'offers' },
-    title: `New offer: ${job.title}`,
+    title: `${job.detailId ? 'Shifts offered' : 'New offer'}: ${job.title}`,
   };
 }
 

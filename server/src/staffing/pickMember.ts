@@ -3,11 +3,11 @@ import type { MemberPick } from '@cordon/contract/staffing/calls';
 import type { MemberRow } from '../accounts/tables';
 import type { Change } from '../database/change';
 
-import { holdsPlace, MAX_BACKUPS } from '@cordon/contract/staffing/assignment';
+import { holdsPlace } from '@cordon/contract/staffing/assignment';
 
 import { lockMember } from '../accounts/members';
 import { found, Refusal } from '../Refusal';
-import { backupsInOrder, isStaffable, offerExpiry } from './rules';
+import { offerExpiry, requireBackupRoom, requireStaffable } from './rules';
 import { closeOffer, sendOffers } from './sendOffers';
 import { assignmentsIn, jobIdOf, lockOwnTeam, roleOf } from './team';
 import { isBookedElsewhere, requireEligible } from './vet';
@@ -23,12 +23,7 @@ export async function pickMember(
   const theirs = team.assignments.filter((assignment) => assignment.memberId === memberId);
   const unanswered = theirs.find(({ status }) => status === 'offered');
 
-  if (!isStaffable(team.job, change.now)) {
-    throw new Refusal(
-      'wrong_job_state',
-      'Offers go out only for a published job that has not ended.',
-    );
-  }
+  requireStaffable(team.job, change.now);
   if (member.role !== 'contractor' || member.status !== 'active') {
     throw new Refusal('not_eligible', 'Only a verified contractor can be offered a place.');
   }
@@ -38,8 +33,8 @@ export async function pickMember(
   if (unanswered?.source === 'picked' && unanswered.offerExpiresAt > change.now) {
     throw new Refusal('already_offered');
   }
-  if (kind === 'backup' && backupsInOrder(assignmentsIn(team, roleId)).length >= MAX_BACKUPS) {
-    throw new Refusal('backups_full');
+  if (kind === 'backup') {
+    requireBackupRoom(role, assignmentsIn(team, roleId));
   }
   await requireEligible(change.db, memberId, team.job, role);
   if (await isBookedElsewhere(change.db, memberId, team.job)) {

@@ -7,8 +7,8 @@ import { holdsPlace, PLACE_STATUSES } from '@cordon/contract/staffing/assignment
 
 import { losePlace } from './losePlace';
 import { isStaffable } from './rules';
-import { roleOf, teamsOf } from './team';
-import { vet } from './vet';
+import { teamsOf } from './team';
+import { vetPlace } from './vet';
 
 export interface HeldPlace {
   place: Assignment;
@@ -47,7 +47,7 @@ export async function recheckPlaces(
   for (const { place, team } of held.filter(({ team }) => isStaffable(team.job, change.now))) {
     if (member.status !== 'active') {
       await losePlace(change, team, place, 'suspended');
-    } else if (!(await vet(change.db, member.id, team.job, roleOf(team, place.roleId))).ok) {
+    } else if (!(await vetPlace(change.db, team, place)).ok) {
       await losePlace(change, team, place, 'ineligible');
     }
   }

@@ -1,12 +1,9 @@
-import type { AssignmentStatus } from '@cordon/contract/staffing/assignment';
-
 import { elapsed, MINUTE } from '@cordon/contract/time';
 
 import { losePlace } from './losePlace';
-import { isStaffable } from './rules';
+import { AWAITED_STATUSES, isStaffable } from './rules';
 import { teamSweep } from './teamSweep';
 
-const AWAITED: AssignmentStatus[] = ['accepted', 'activated_backup'];
 const GRACE_AFTER_OUTAGE = 2 * MINUTE;
 
 export const replaceNoShows = teamSweep({
@@ -16,7 +13,7 @@ export const replaceNoShows = teamSweep({
       .selectFrom('assignments')
       .select('jobId')
       .distinct()
-      .where('status', 'in', AWAITED)
+      .where('status', 'in', AWAITED_STATUSES)
       .where('checkInDueAt', '<=', now)
       .where('endAt', '>', now)
       // Whoever held a seat while the server was away may have a check-in queued on their phone.
@@ -28,7 +25,7 @@ export const replaceNoShows = teamSweep({
     const absent = team.assignments.filter(
       ({ checkInDueAt, status }) =>
         isStaffable(team.job, change.now) &&
-        AWAITED.includes(status) &&
+        AWAITED_STATUSES.includes(status) &&
         checkInDueAt !== null &&
         checkInDueAt <= change.now,
     );

@@ -3,8 +3,13 @@ import type { Instant } from '@cordon/contract/time';
 import type { JobRow, RoleRow } from '../jobs/tables';
 
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
-import { holdsSeat, standsBy } from '@cordon/contract/staffing/assignment';
+import { holdsSeat, MAX_BACKUPS, standsBy } from '@cordon/contract/staffing/assignment';
 import { earliest, HOUR, latest, MINUTE, plus } from '@cordon/contract/time';
+
+import { Refusal } from '../Refusal';
+
+/** Places whose holder has not checked in. */
+export const AWAITED_STATUSES: Assignment['status'][] = ['accepted', 'activated_backup'];
 
 export const URGENT_OFFER_WINDOW = 2 * HOUR;
 const OFFER_WINDOW = 24 * HOUR;
@@ -14,6 +19,26 @@ const TRAVEL_TIME = 60 * MINUTE;
 /** After the job's end nobody gains a place, loses one or is activated. */
 export function isStaffable(job: Pick<JobRow, 'endAt' | 'status'>, now: Instant): boolean {
   return LIVE_STATUSES.includes(job.status) && now < job.endAt;
+}
+
+export function requireStaffable(job: JobRow, now: Instant): void {
+  if (!isStaffable(job, now)) {
+    throw new Refusal(
+      'wrong_job_state',
+      job.status === 'draft' ? 'Publish the job first.' : 'This job is over.',
+    );
+  }
+}
+
+export function requireBackupRoom({ backupLimit }: RoleRow, assignments: Assignment[]): void {
+  if (backupsInOrder(assignments).length >= backupLimit) {
+    throw new Refusal(
+      'backups_full',
+      backupLimit < MAX_BACKUPS
+        ? 'This role has as many backups as its standby pay was funded for.'
+        : undefined,
+    );
+  }
 }
 
 export function offerExpiry(

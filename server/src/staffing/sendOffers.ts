@@ -31,8 +31,11 @@ export async function sendOffers(
   if (candidates.length === 0) {
     return [];
   }
-  const { endAt, id: jobId, startAt } = team.job;
+  const { detailId, endAt, id: jobId, startAt } = team.job;
   const names = new Map(candidates.map(({ id, name }) => [id, name]));
+  const alreadyTold = detailId
+    ? await holdersOfSiblingOffers(change, detailId, [...names.keys()], terms.source)
+    : [];
   const shared = { ...terms, createdAt: change.now, endAt, jobId, roleId: role.id, startAt };
   const rows = await change.db
     .insertInto('assignments')
@@ -48,12 +51,27 @@ export async function sendOffers(
       summary: `Offer sent to ${offer.memberName}`,
     });
   }
-  await notify(
-    change,
-    [...names.keys()],
-    offerNotice(team.job, role, terms.kind, terms.offerExpiresAt),
-  );
+  const untold = [...names.keys()].filter((id) => !alreadyTold.includes(id));
+  await notify(change, untold, offerNotice(team.job, role, terms.kind, terms.offerExpiresAt));
   return offers;
+}
+
+/** A detail's offers share one card, so sixty shifts make one notice and not sixty. */
+async function holdersOfSiblingOffers(
+  { db }: Change,
+  detailId: string,
+  memberIds: string[],
+  source: Assignment['source'],
+): Promise<string[]> {
+  const holders = await db
+    .selectFrom('assignments')
+    .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
+    .select('memberId')
+    .distinct()
+    .where((where) => where.and({ 'assignments.status': 'offered', detailId, source }))
+    .where('memberId', 'in', memberIds)
+    .execute();
+  return holders.map(({ memberId }) => memberId);
 }
 
 /** Ends an offer that was never answered. */

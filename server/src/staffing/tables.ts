@@ -4,9 +4,9 @@ import type { Generated } from 'kysely';
 
 export interface StaffingTables {
   assignments: Omit<Assignment, 'id' | 'memberName'> & {
-    endAt: Instant;
     id: Generated<string>;
     serial: Generated<number>;
     startAt: Instant;
+    superseded: Generated<boolean>;
   };
 }

@@ -4,6 +4,8 @@ import type { Change } from '../database/change';
 import type { Database } from '../database/tables';
 import type { JobRow, RoleRow } from '../jobs/tables';
 
+import { holdsPlace } from '@cordon/contract/staffing/assignment';
+
 import { found } from '../Refusal';
 
 /**
@@ -16,9 +18,17 @@ export interface Team {
   roles: RoleRow[];
 }
 
+export async function readJob(db: Database, jobId: string): Promise<JobRow> {
+  return found(await db.selectFrom('jobs').selectAll().where('id', '=', jobId).executeTakeFirst());
+}
+
 export async function readTeam(db: Database, jobId: string): Promise<Team> {
-  const job = await db.selectFrom('jobs').selectAll().where('id', '=', jobId).executeTakeFirst();
-  return teamOf(db, found(job));
+  return teamOf(db, await readJob(db, jobId));
+}
+
+export async function readOwnTeam(db: Database, operator: MemberRow, jobId: string): Promise<Team> {
+  const team = await readTeam(db, jobId);
+  return found(team.job.orgId === operator.orgId && team);
 }
 
 export async function lockTeam({ db }: Change, jobId: string): Promise<Team> {
@@ -46,8 +56,12 @@ export async function teamOf(db: Database, job: JobRow): Promise<Team> {
   return found(team);
 }
 
-/** Two queries, however many jobs. */
-export async function teamsOf(db: Database, jobs: JobRow[]): Promise<Team[]> {
+/** Two queries, however many jobs. A reader that needs only some `statuses` can name them. */
+export async function teamsOf(
+  db: Database,
+  jobs: JobRow[],
+  statuses?: readonly Assignment['status'][],
+): Promise<Team[]> {
   const teams = new Map(
     jobs.map((job): [string, Team] => [job.id, { assignments: [], job, roles: [] }]),
   );
@@ -67,6 +81,7 @@ export async function teamsOf(db: Database, jobs: JobRow[]): Promise<Team[]> {
     .selectAll('assignments')
     .select('members.name as memberName')
     .where('jobId', 'in', ids)
+    .where((where) => (statuses ? where('assignments.status', 'in', statuses) : where.lit(true)))
     .orderBy('serial')
     .execute();
   roles.forEach((role) => teams.get(role.jobId)?.roles.push(role));
@@ -76,7 +91,7 @@ export async function teamsOf(db: Database, jobs: JobRow[]): Promise<Team[]> {
 
 export async function jobIdOf(
   db: Database,
-  table: 'assignments' | 'roles',
+  table: 'applications' | 'assignments' | 'charges' | 'payments' | 'roles',
   id: string,
 ): Promise<string> {
   const row = await db.selectFrom(table).select('jobId').where('id', '=', id).executeTakeFirst();
@@ -85,6 +100,14 @@ export async function jobIdOf(
 
 export function roleOf({ roles }: Team, roleId: string): RoleRow {
   return found(roles.find(({ id }) => id === roleId));
+}
+
+export function assignmentOf({ assignments }: Team, assignmentId: string): Assignment {
+  return found(assignments.find(({ id }) => id === assignmentId));
+}
+
+export function placeHolders({ assignments }: Team): string[] {
+  return assignments.filter(holdsPlace).map(({ memberId }) => memberId);
 }
 
 export function assignmentsIn({ assignments }: Team, roleId: string): Assignment[] {

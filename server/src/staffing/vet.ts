@@ -1,7 +1,9 @@
 import type { LicenseProof } from '@cordon/contract/audit/licenseProof';
+import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { Eligibility } from '@cordon/contract/staffing/eligibility';
 import type { Database } from '../database/tables';
 import type { JobRow, RoleRow } from '../jobs/tables';
+import type { Team } from './team';
 
 import { licenseProofSchema } from '@cordon/contract/audit/licenseProof';
 import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
@@ -9,10 +11,16 @@ import { judgeEligibility, qualifyingLicense } from '@cordon/contract/staffing/e
 
 import { credentialsOf } from '../credentials/credentialsOf';
 import { Refusal } from '../Refusal';
+import { roleOf } from './team';
 
 interface Vetting extends Eligibility {
   /** Which credentials satisfy the role, as they stand now, for the trail. */
   credentials: LicenseProof[];
+}
+
+/** A place is judged against the end that its holder agreed to. */
+export function vetPlace(db: Database, team: Team, place: Assignment): Promise<Vetting> {
+  return vet(db, place.memberId, { ...team.job, endAt: place.endAt }, roleOf(team, place.roleId));
 }
 
 export async function vet(

@@ -1,0 +1,72 @@
+import type { LicenseType, RequirableType } from '@cordon/contract/credentials/licenses';
+import type { Geo } from '@cordon/contract/geo';
+import type { Instant } from '@cordon/contract/time';
+import type { RawBuilder } from 'kysely';
+import type { JobRow } from '../jobs/tables';
+
+import { EARTH_RADIUS_KM } from '@cordon/contract/geo';
+import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
+import { TRAVELLING_TYPES } from '@cordon/contract/staffing/eligibility';
+import { sql } from 'kysely';
+
+// What searches and matching ask of a row of `directory`.
+
+export type Condition = RawBuilder<boolean>;
+export type Needs = Pick<JobRow, 'endAt' | 'jurisdiction' | 'startAt'>;
+
+/** The straight line through the unit sphere, which is what the index measures. */
+export function chordTo({ lat, lng }: Geo): RawBuilder<number> {
+  return sql`(home <-> globe_point(${lat}, ${lng}))`;
+}
+
+export function chordOf(km: number): number {
+  return 2 * Math.sin(Math.min(km / EARTH_RADIUS_KM, Math.PI) / 2);
+}
+
+export function kmOf(chord: number): number {
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+}
+
+export function livesWithin(km: number, point: Geo): Condition {
+  const chord = chordOf(km);
+  return sql`home <@ cube_enlarge(globe_point(${point.lat}, ${point.lng}), ${chord}, 3)
+    and ${chordTo(point)} <= ${chord}`;
+}
+
+export function licensedPast(
+  instant: Instant,
+  type: LicenseType,
+  jurisdiction?: null | string,
+): Condition {
+  const key = jurisdiction ? `${type}:${jurisdiction}` : type;
+  return sql`lapses -> ${key}::text > ${String(Date.parse(instant))}::jsonb`;
+}
+
+export function eligibleAndFree(
+  requiredTypes: RequirableType[],
+  { endAt, jurisdiction, startAt }: Needs,
+): Condition[] {
+  return [
+    ...requiredTypes.map((type) =>
+      licensedPast(endAt, type, TRAVELLING_TYPES.includes(type) ? null : jurisdiction),
+    ),
+    sql`not exists (
+      select from assignments
+      where member_id = directory.id
+        and status in (${sql.join(PLACE_STATUSES.map((status) => sql.lit(status)))})
+        and tstzrange(start_at, end_at) && tstzrange(${startAt}, ${endAt})
+    )`,
+  ];
+}
+
+export function trustedBy(orgId: null | string): Condition {
+  return sql`directory.id in (select member_id from trusted_contractors where org_id = ${orgId})`;
+}
+
+export function allOf(conditions: (Condition | false | undefined)[]): Condition {
+  return sql`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
+}
+
+export function asksAtMost(rateCents: number): Condition {
+  return sql`hourly_rate <= ${rateCents}`;
+}
