@@ -1,3 +1,5 @@
+import type { Message } from './chat';
+
 export interface ChatEvents {
-  'chat:message': { id: string };
+  'chat:message': Message;
 }

@@ -1,0 +1,5 @@
+import type { Position } from '@cordon/contract/field/position';
+
+export interface FieldTables {
+  pings: { believable: boolean; jobId: string } & Position;
+}
