@@ -1,8 +1,6 @@
 import { HOUR, plus } from '@cordon/contract/time';
 
-import { runChange } from '../../server/src/database/change';
-import { confirmJob } from '../../server/src/jobs/lifecycle';
-import { lockTeam } from '../../server/src/staffing/team';
+import { accountOf, ownerFor } from '../../server/src/payments/processor';
 import { contractor, operator } from './people';
 
 export const SITE = { lat: 34.0505, lng: -118.2599 };
@@ -72,15 +70,24 @@ export async function coveredJob(
   return { ...team, backup: team.backups[0], primary: team.primaries[0] };
 }
 
-export function confirm(cordon, owner, jobId) {
-  return runChange(cordon.context, owner, async (change) =>
-    confirmJob(change, await lockTeam(change, jobId)),
-  );
+/** Gives an operator's firm a card, or a contractor a payout account. */
+export async function connectPayments(cordon, person, behavior = 'pays') {
+  cordon.processor.connect(await accountOf(cordon.context, ownerFor(person)), behavior);
 }
 
-/** A covered job, confirmed. */
+/** A covered job, funded. */
 export async function staffedJob(cordon, options?) {
   const team = await coveredJob(cordon, options);
-  await confirm(cordon, team.owner, team.job.id);
+  await connectPayments(cordon, team.owner);
+  await team.owner.post('/payments/fund', { jobId: team.job.id });
+  return team;
+}
+
+/** A staffed job that starts now, with every primary checked in. */
+export async function activeJob(cordon, options = {}) {
+  const team = await staffedJob(cordon, { startAt: cordon.clock.now(), ...options });
+  for (const primary of team.primaries) {
+    await primary.post(`/jobs/${team.job.id}/check-in`, { geo: SITE });
+  }
   return team;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { skillKey } from '@cordon/contract/fields';
 import { DAY, plus } from '@cordon/contract/time';
 import { DateTime } from 'luxon';
 import { vi } from 'vitest';
@@ -45,7 +46,9 @@ async function person(cordon, values) {
     tokenHash: hashSecret(token),
   });
   const member = await insert(cordon, 'members', {
+    approvedAt: values.status === 'pending_review' ? null : now,
     authId: accountId,
+    skillKeys: values.skills?.map(skillKey),
     createdAt: now,
     region: 'Los Angeles',
     status: 'active',

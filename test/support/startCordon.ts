@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { plus } from '@cordon/contract/time';
 import { afterAll, beforeAll, inject, vi } from 'vitest';
 
+import { fakeProcessor } from '../../dev/processor/fakeProcessor';
 import { allowBrowser } from '../../dev/server/allowBrowser';
 import { createDatabase, dropDatabase } from '../../dev/server/databases';
 import { startMailCatcher } from '../../dev/server/mailCatcher';
@@ -17,11 +18,13 @@ export async function startCordon({ parts = {}, ...clockOptions } = {}) {
   const clock = testClock(clockOptions);
   const mail = await startMailCatcher();
   const pushes = [];
+  const processor = fakeProcessor();
   const server = await assembleServer({
     clock,
     databaseUrl: await createDatabase(database, template),
     log: createLog('error'),
     mailer: smtpMailer(mail.url, 'Cordon <no-reply@cordon.test>'),
+    processor,
     push: { send: async (deviceToken, message) => void pushes.push({ deviceToken, message }) },
     ...parts,
   });
@@ -43,7 +46,7 @@ export async function startCordon({ parts = {}, ...clockOptions } = {}) {
       vi.waitUntil(
         async () => {
           const due = await server.context.pool.query(
-            'select from graphile_worker.jobs where attempts = 0 or locked_at is not null',
+            'select from graphile_worker.jobs where attempts = 0 and run_at <= now() or locked_at is not null',
           );
           return due.rowCount === 0;
         },
@@ -51,6 +54,7 @@ export async function startCordon({ parts = {}, ...clockOptions } = {}) {
       ),
     mail,
     moveTo,
+    processor,
     pushes,
     server,
     async stop() {

@@ -1,0 +1,18 @@
+import type { Feature } from '../feature';
+
+import * as calls from '@cordon/contract/history/calls';
+
+import { action, route } from '../http/route';
+import { listHistory, readHistoryTotals } from './readHistory';
+import { rateDeployment, tallyRecord } from './records';
+
+export const history: Feature = {
+  routes: [
+    route(calls.listHistory, ({ db, member, query }) => listHistory(db, member, query)),
+    route(calls.getHistoryTotals, ({ db, member }) => readHistoryTotals(db, member)),
+    action(calls.rateDeployment, (change, { body, member, params }) =>
+      rateDeployment(change, member, params.id, body.rating),
+    ),
+  ],
+  tasks: [tallyRecord],
+};

@@ -1,0 +1,9 @@
+import type { DeploymentRecord } from '@cordon/contract/history/calls';
+import type { Generated } from 'kysely';
+
+export interface HistoryTables {
+  deploymentRecords: { id: Generated<string> } & Pick<
+    DeploymentRecord,
+    'jobId' | 'memberId' | 'minutes' | 'rating' | 'roleName'
+  >;
+}
