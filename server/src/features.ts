@@ -8,6 +8,7 @@ import { credentials } from './credentials';
 import { details } from './details';
 import { duress } from './duress';
 import { field } from './field';
+import { history } from './history';
 import { incidents } from './incidents';
 import { jobs } from './jobs';
 import { marketplace } from './marketplace';
@@ -27,6 +28,7 @@ export const features: Feature[] = [
   details,
   duress,
   field,
+  history,
   incidents,
   jobs,
   marketplace,

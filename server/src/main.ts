@@ -5,6 +5,7 @@ import { createLog } from './log';
 import { smtpMailer } from './notifications/smtpMailer';
 import { settingsSchema } from './settings';
 import { assembleServer } from './start';
+import { serveMetrics } from './upkeep/metrics';
 
 const { data: settings, error } = settingsSchema.safeParse(process.env);
 if (error) {
@@ -21,6 +22,10 @@ const server = await assembleServer({
   trustedProxies: settings.TRUSTED_PROXIES,
 });
 await server.listen(settings.HOST, settings.PORT);
+
+if (settings.METRICS_PORT) {
+  serveMetrics(server.context.metrics, settings.METRICS_HOST, settings.METRICS_PORT);
+}
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void server.stop());

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 export const settingsSchema = z.object({
   DATABASE_URL: z.string('Set it to PostgreSQL’s address.').regex(/^postgres(ql)?:\/\//, {
     error: 'Use an address such as postgres://user:password@host/cordon.',
@@ -13,7 +15,9 @@ export const settingsSchema = z.object({
     .url({ error: 'Use an address such as redis://host:6379.', protocol: /^rediss?$/ })
     .optional(),
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: port.default(4000),
+  METRICS_HOST: z.string().min(1).default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

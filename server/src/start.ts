@@ -10,6 +10,7 @@ import { features } from './features';
 import { createHttp } from './http/createHttp';
 import { admitSockets } from './live/admitSockets';
 import { openLive } from './live/openLive';
+import { createMetrics } from './upkeep/metrics';
 
 const CONNECTIONS = 12;
 const ALERT_CONNECTIONS = 3;
@@ -27,12 +28,14 @@ export interface Server {
 
 export async function assembleServer(parts: Parts): Promise<Server> {
   await migrate(parts);
-  const http = await createHttp(parts);
+  const metrics = createMetrics();
+  const http = await createHttp(parts, metrics);
   const context: Context = {
     ...parts,
     ...connect(parts, CONNECTIONS),
     alertLane: connect(parts, ALERT_CONNECTIONS),
-    live: openLive(http.server),
+    live: openLive(http.server, parts),
+    metrics,
     uptime: { since: parts.clock.now() },
   };
 

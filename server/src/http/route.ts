@@ -1,4 +1,5 @@
 import type { Call, RequestPart } from '@cordon/contract/call';
+import type { nothing } from '@cordon/contract/fields';
 import type { Instant } from '@cordon/contract/time';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -11,6 +12,10 @@ import type { Database } from '../database/tables';
 import { admit } from '../accounts/admit';
 import { findSession } from '../accounts/sessions';
 import { runChange, SERVER } from '../database/change';
+import { Refusal } from '../Refusal';
+
+// Past this queue for a connection, more work would only make all of it late, so it is shed.
+const MAX_WAITING_CALLS = 500;
 
 type Caller<Declared extends Call> = Declared extends { access: 'anyone' }
   ? unknown
@@ -46,6 +51,9 @@ export function route<Declared extends Call>(
   handle: (input: Caller<Declared> & Parsed<Declared> & Tools) => Promise<Answer<Declared>>,
 ): Route {
   return selfAdmittingRoute(call, async (request, context, reply) => {
+    if (context.pool.waitingCount > MAX_WAITING_CALLS) {
+      throw new Refusal('try_again');
+    }
     const now = context.clock.now();
     const session =
       call.access === 'anyone'
@@ -63,6 +71,26 @@ export function route<Declared extends Call>(
     const input = { body, member: session?.member, params, query, session, ...tools };
     return handle(input as Caller<Declared> & Parsed<Declared> & typeof input);
   });
+}
+
+/** A route that is one change from start to finish. With nothing to say, it answers `{}`. */
+export function action<Declared extends Call>(
+  call: Declared,
+  work: (
+    change: Change,
+    input: Caller<Declared> & Parsed<Declared> & Tools,
+  ) => Promise<Answer<Declared> extends z.output<typeof nothing> ? unknown : Answer<Declared>>,
+): Route {
+  return route(
+    call,
+    async (input) =>
+      ((await input.transact((change) => work(change, input))) ?? {}) as Answer<Declared>,
+  );
+}
+
+/** Moves a route onto the alerts' own connections. */
+export function onAlertLane({ call, mount }: Route): Route {
+  return { call, mount: (http, context) => mount(http, { ...context, ...context.alertLane }) };
 }
 
 /** For the hot calls, whose one statement checks the token as it writes. */

@@ -1,6 +1,7 @@
 import type { JobRow } from '../jobs/tables';
 
-export type JobKey = Pick<JobRow, 'id' | 'orgId' | 'publishedAt'>;
+/** `publishedAt` may be left out wherever the job cannot be a draft. */
+export type JobKey = Partial<Pick<JobRow, 'publishedAt'>> & Pick<JobRow, 'id' | 'orgId'>;
 
 export const rooms = {
   /** Viewers who were given all of an organization's deployments. */

@@ -2,13 +2,18 @@ import type { Feature } from '../feature';
 
 import { getHealth } from '@cordon/contract/health';
 
-import { route } from '../http/route';
+import { onAlertLane, route } from '../http/route';
+import { deleteSpent, noteOutage, reviveTasks } from './chores';
 
 export const upkeep: Feature = {
   routes: [
-    route(getHealth, async ({ context }) => {
-      await context.pool.query('select 1');
-      return { status: 'ok' as const };
-    }),
+    // A server that is only busy can still take alerts, and must not be taken out of service.
+    onAlertLane(
+      route(getHealth, async ({ context }) => {
+        await context.pool.query('select 1');
+        return { status: 'ok' as const };
+      }),
+    ),
   ],
+  sweeps: [noteOutage, reviveTasks, deleteSpent],
 };
