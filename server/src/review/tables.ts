@@ -1,5 +1,9 @@
-import type { Generated } from 'kysely';
+import type { Instant } from '@cordon/contract/time';
+import type { Generated, Selectable } from 'kysely';
 
 export interface ReviewTables {
   reviewers: { email: string; id: Generated<string>; name: string };
+  reviewerSessions: { expiresAt: Instant; reviewerId: string; tokenHash: Buffer };
 }
+
+export type Reviewer = Selectable<ReviewTables['reviewers']>;

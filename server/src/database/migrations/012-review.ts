@@ -4,4 +4,16 @@ create table reviewers (
   email text not null unique,
   name text not null
 );
+
+create table reviewer_sessions (
+  token_hash bytea primary key,
+  reviewer_id uuid not null references reviewers on delete cascade,
+  expires_at timestamptz not null
+);
+
+-- "G-123 456" and "g123456" are one license, and so is the same in full-width characters.
+create function number_key(number text) returns text
+language sql immutable strict parallel safe
+return upper(regexp_replace(normalize(number, nfkc), '[^[:alnum:]]', '', 'g'));
+create index on credentials (type, number_key(number));
 `;
