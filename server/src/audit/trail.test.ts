@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+
+import { activeJob } from '../../../test/support/jobs';
+import { sharedCordon } from '../../../test/support/startCordon';
+
+const cordon = sharedCordon();
+
+test('the trail pages oldest first, and filters by topic', async () => {
+  const { job, owner, primary } = await activeJob(cordon);
+  const alert = await primary.post('/duress', { at: job.startAt, id: randomUUID(), jobId: job.id });
+  await owner.patch(`/duress/${alert.id}`, { action: 'resolve' });
+
+  const { items } = await owner.get(`/audit/${job.id}`);
+  const paged = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await owner.get(`/audit/${job.id}?limit=4&cursor=${cursor}`);
+    paged.push(...page.items);
+    cursor = page.nextCursor;
+  }
+
+  expect(paged).toEqual(items);
+  expect(items.map(({ seq }) => seq)).toEqual(items.map((_, index) => index + 1));
+  expect(items[0]).toMatchObject({ actorId: owner.id, jobId: job.id, type: 'job.created' });
+  expect((await owner.get(`/audit/${job.id}?topic=alerts`)).items).toMatchObject([
+    { actorName: primary.name, payload: { alertId: alert.id }, type: 'alert.raised' },
+    { actorName: owner.name, payload: { alertId: alert.id }, type: 'alert.resolved' },
+  ]);
+});
