@@ -12,7 +12,7 @@ const NEEDS: Record<string, { android?: string; handler?: string; usageText?: st
     handler: 'LocationWhenInUse',
     usageText: 'LocationWhenInUse',
   },
-  "authorizationLevel: 'always'": { usageText: 'LocationAlwaysAndWhenInUse' },
+  "configure('always')": { usageText: 'LocationAlwaysAndWhenInUse' },
   'launchImageLibrary(': { usageText: 'PhotoLibrary' },
   'requestNotifications(': { android: 'POST_NOTIFICATIONS', handler: 'Notifications' },
   'asForegroundService: true': { android: 'FOREGROUND_SERVICE' },

@@ -16,16 +16,12 @@ const options: GeolocationOptions = {
 };
 
 export function createLocation(): Location {
-  Geolocation.setRNConfiguration({
-    authorizationLevel: 'always',
-    // The plain provider is GPS alone, which is silent indoors.
-    locationProvider: 'playServices',
-    // On iOS the library turns on background updates only as part of its own request for "always".
-    skipPermissionRequests: Platform.OS !== 'ios',
-  });
+  configure('whenInUse');
 
   return {
     follow(listener) {
+      // Only here, so that dropping a pin does not raise iOS's question about "always".
+      configure('always');
       const watch = Geolocation.watchPosition(
         (position) => listener(fixOf(position)),
         // Losing the signal is ordinary, and the watch goes on when it returns.
@@ -43,6 +39,16 @@ export function createLocation(): Location {
         ),
       ),
   };
+}
+
+function configure(authorizationLevel: 'always' | 'whenInUse'): void {
+  Geolocation.setRNConfiguration({
+    authorizationLevel,
+    // The plain provider is GPS alone, which is silent indoors.
+    locationProvider: 'playServices',
+    // On iOS the library turns on background updates only as part of its own request for "always".
+    skipPermissionRequests: Platform.OS !== 'ios',
+  });
 }
 
 function fixOf({ coords, timestamp }: GeolocationResponse): Fix {
