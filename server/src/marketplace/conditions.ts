@@ -23,8 +23,9 @@ export function chordOf(km: number): number {
   return 2 * Math.sin(Math.min(km / EARTH_RADIUS_KM, Math.PI) / 2);
 }
 
-export function kmOf(chord: number): number {
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+/** Null for a line longer than the sphere is wide, which leads to someone with no home pin. */
+export function kmOf(chord: null | number): null | number {
+  return chord === null || chord > 2 ? null : 2 * EARTH_RADIUS_KM * Math.asin(chord / 2);
 }
 
 export function livesWithin(km: number, point: Geo): Condition {

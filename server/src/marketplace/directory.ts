@@ -46,10 +46,10 @@ export async function searchDirectory(
     skill !== undefined && sql`skill_keys @> array[${skillKey(skill)}]`,
     maxRate !== undefined && asksAtMost(maxRate),
     trusted && trustedBy(operator.orgId),
-    point && livesWithin(withinKm ?? Infinity, point),
+    point && withinKm !== undefined && livesWithin(withinKm, point),
     lastId !== undefined &&
       sql`(${order}, id) > (select ${order}, id from (
-        select id, name, globe_point(home_lat, home_lng) as home from members where id = ${lastId}
+        select id, name, home_point(home_lat, home_lng, id) as home from members where id = ${lastId}
       ) as last)`,
   ]);
 
@@ -84,8 +84,8 @@ export async function listCandidates(
 
 function presentEntry(row: Row, now: Instant): DirectoryEntry {
   const time = Date.parse(now);
-  const steps =
-    row.chord === null ? null : Math.max(1, Math.ceil(kmOf(row.chord) / DISTANCE_STEP_KM));
+  const km = kmOf(row.chord);
+  const steps = km === null ? null : Math.max(1, Math.ceil(km / DISTANCE_STEP_KM));
   return Object.assign(row, {
     distanceKm: steps && steps * DISTANCE_STEP_KM,
     licenses: licenseType.options.filter((type) => (row.lapses[type] ?? 0) > time),

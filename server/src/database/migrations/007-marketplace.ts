@@ -19,17 +19,22 @@ create function globe_point(lat float8, lng float8) returns cube
 language sql immutable strict parallel safe
 return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
+-- Those without a home pin are strung out far above the sphere, so they follow everyone else.
+create function home_point(lat float8, lng float8, member uuid) returns cube
+language sql immutable parallel safe
+return coalesce(globe_point(lat, lng), cube(array[0, 0, 10 + uuid_hash(member) / 1e10::float8]));
+
 -- One row for each active contractor, with all that a search asks about. Triggers keep it.
 create table directory (
   id uuid primary key references members,
   hourly_rate integer not null,
   completed_deployments integer not null,
   rating float8,
-  home cube,
+  home cube not null,
   -- When each license lapses, in milliseconds, under "armed", "armed:US" and "armed:US-CA".
   lapses jsonb not null,
   skill_keys text[] not null,
-  name text not null,
+  name text collate "und-x-icu" not null,
   region text not null,
   skills json not null
 );
@@ -41,7 +46,7 @@ create function relist(member uuid) returns void language plpgsql as $$
 begin
   delete from directory where id = member;
   insert into directory
-  select id, hourly_rate, completed_deployments, rating, globe_point(home_lat, home_lng),
+  select id, hourly_rate, completed_deployments, rating, home_point(home_lat, home_lng, id),
     coalesce((
       select jsonb_object_agg(key, lapse) from (
         select key, (extract(epoch from max(lapses_at)) * 1000)::bigint as lapse

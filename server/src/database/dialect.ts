@@ -1,0 +1,35 @@
+import type { BinaryOperationNode, QueryCompiler } from 'kysely';
+
+import {
+  OperatorNode,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  PrimitiveValueListNode,
+} from 'kysely';
+
+// Kysely's own camel-case plugin copies the whole of every query, and of every row.
+class Compiler extends PostgresQueryCompiler {
+  protected override sanitizeIdentifier(name: string): string {
+    return super.sanitizeIdentifier(name.replaceAll(/[A-Z]/g, '_$&').toLowerCase());
+  }
+
+  /** A list goes as one array, so that one statement serves any length, an empty list too. */
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const { leftOperand, operator, rightOperand: list } = node;
+    if (OperatorNode.is(operator) && operator.operator === 'in' && PrimitiveValueListNode.is(list)) {
+      this.visitNode(leftOperand);
+      this.append(' = any(');
+      this.appendValue(list.values);
+      this.append(')');
+    } else {
+      super.visitBinaryOperation(node);
+    }
+  }
+}
+
+/** Names are camelCase in the code and snake_case in the database. */
+export class Dialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new Compiler();
+  }
+}
