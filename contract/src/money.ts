@@ -31,7 +31,7 @@ export function formatRate(cents: number): string {
 export function parseDollars(typed: string): null | number {
   const amount = typed.normalize('NFKC').replaceAll(/^\s*\$?\s*|\s*\$?\s*$/g, '');
   const match =
-    /^(\d{1,9})(?:[,.](\d{0,2}))?$/.exec(amount) ??
+    /^(?=[,.]?\d)(\d{0,9})(?:[,.](\d{0,2}))?$/.exec(amount) ??
     /^([1-9]\d{0,2}(?:,\d{3}){1,2})(?:\.(\d{0,2}))?$/.exec(amount);
   if (!match) {
     return null;

@@ -69,7 +69,15 @@ export async function fundShifts(
   found(chosen.length === new Set(jobIds).size);
   const total = { amountCents: 0, confirmed: 0 };
   for (const { id } of chosen) {
-    const { amountCents, message, status } = await chargeFor(context, operator, id);
+    const { amountCents, message, status } = await chargeFor(context, operator, id).catch(
+      (error: unknown) => {
+        // A bare refusal would hide that the shifts before this one were charged.
+        if (total.confirmed > 0 && error instanceof Refusal && error.status === 409) {
+          return { amountCents: 0, message: error.message, status: 'failed' } as const;
+        }
+        throw error;
+      },
+    );
     if (status === 'failed') {
       return { ...total, message, status };
     }

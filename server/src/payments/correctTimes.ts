@@ -2,12 +2,12 @@ import type { Correction } from '@cordon/contract/payments/calls';
 import type { MemberRow } from '../accounts/tables';
 import type { Change } from '../database/change';
 
-import { earliest, elapsed, latest, MINUTE } from '@cordon/contract/time';
+import { earliest } from '@cordon/contract/time';
 import { formatShift } from '@cordon/contract/wording';
 
 import { found, invalidField, Refusal } from '../Refusal';
 import { assignmentOf, jobIdOf, lockOwnTeam } from '../staffing/team';
-import { recordedSpans } from './seatPay';
+import { overlaps, recordedSpans } from './seatPay';
 import { correctionsOf, holdersOf } from './settlement';
 
 export async function correctTimes(
@@ -40,10 +40,7 @@ export async function correctTimes(
   const corrected = await correctionsOf(db, job.id);
   const clash = holders.find((other) => {
     const span = corrected.get(other.id) ?? recorded.get(other.id);
-    // Times are entered in whole minutes, so seconds of overlap are not the operator's mistake.
-    return (
-      other !== place && span && elapsed(latest(from, span.from), earliest(to, span.to)) >= MINUTE
-    );
+    return other !== place && span && overlaps(correction, span);
   });
   if (clash) {
     throw invalidField(

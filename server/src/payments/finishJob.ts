@@ -88,7 +88,7 @@ async function payOut(
   await recordDeployments(
     change,
     job.id,
-    shares.filter(({ from }) => from !== null),
+    shares.filter(({ amountCents, from }) => from !== null && amountCents > 0),
   );
 }
 

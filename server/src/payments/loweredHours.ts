@@ -8,9 +8,10 @@ import type { LedgerLine, PaymentRow } from './tables';
 import { formatCents } from '@cordon/contract/money';
 import { HOUR, plus } from '@cordon/contract/time';
 
+import { recordDeployments } from '../history/records';
 import { notify, notifyOperators } from '../notifications/notify';
 import { found, invalidField } from '../Refusal';
-import { assignmentOf, jobIdOf, lockTeam } from '../staffing/team';
+import { assignmentOf, jobIdOf, lockTeam, roleOf } from '../staffing/team';
 import { teamSweep } from '../staffing/teamSweep';
 import { addLines, addRefund } from './ledger';
 import { purseOf } from './purse';
@@ -135,6 +136,11 @@ export async function settleDifference(
     })),
   );
   await addRefund(change, job, take(amountCents));
+  if (awardedCents > 0) {
+    const { name: roleName, rateCents } = roleOf(team, place.roleId);
+    const minutes = Math.round((awardedCents * 60) / rateCents);
+    await recordDeployments(change, job.id, [{ memberId: place.memberId, minutes, roleName }]);
+  }
 
   const outcome = `${formatCents(awardedCents)} of the ${formatCents(amountCents)} held goes to ${place.memberName}. ${note}`;
   const notice = {

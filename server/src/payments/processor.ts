@@ -2,7 +2,13 @@ import type { MemberRow } from '../accounts/tables';
 import type { Context } from '../context';
 import type { Movement, Outcome, PaymentProcessor } from './PaymentProcessor';
 
+import { setTimeout } from 'node:timers/promises';
+import { SECOND } from '@cordon/contract/time';
+
 import { Refusal } from '../Refusal';
+
+// Shorter than the app's own timeout, so that the operator is told why.
+const PATIENCE = 10 * SECOND;
 
 export interface Owner {
   id: string;
@@ -25,13 +31,19 @@ export async function askProcessor<Answer>(
   context: Context,
   question: (processor: PaymentProcessor) => Promise<Answer>,
 ): Promise<Answer> {
-  return question(requireProcessor(context)).catch((error: unknown) => {
-    context.log.warn({ err: error }, 'the payment processor did not answer');
-    throw new Refusal(
-      'try_again',
-      'The payment processor has not answered. Try again: nothing is charged twice.',
-    );
+  const processor = requireProcessor(context);
+  const silence = setTimeout(PATIENCE, undefined, { ref: false }).then(() => {
+    throw new Error('The request timed out.');
   });
+  return Promise.race([silence, Promise.resolve(processor).then(question)]).catch(
+    (error: unknown) => {
+      context.log.warn({ err: error }, 'the payment processor did not answer');
+      throw new Refusal(
+        'try_again',
+        'The payment processor has not answered. Try again: nothing is charged twice.',
+      );
+    },
+  );
 }
 
 export async function accountOf(context: Context, { id: ownerId, kind }: Owner): Promise<string> {

@@ -58,15 +58,38 @@ export function recordedSpans({
   return spans;
 }
 
+/** Times are entered in whole minutes, so seconds of overlap are not the operator's mistake. */
+export function overlaps(one: Span, other: Span): boolean {
+  return wholeMinutes(latest(one.from, other.from), earliest(one.to, other.to)) > 0;
+}
+
+/** A check-in can arrive after a correction that it clashes with. The correction then yields. */
+function paidSpans(recorded: Map<string, Span>, corrections: Map<string, Span>): Map<string, Span> {
+  const spans = new Map([...recorded].filter(([id]) => !corrections.has(id)));
+  const standing = [...spans.values()];
+  for (const [id, correction] of corrections) {
+    spans.set(id, standing.reduce(yieldTo, correction));
+  }
+  return spans;
+}
+
+function yieldTo({ from, to }: Span, other: Span): Span {
+  if (!overlaps({ from, to }, other)) {
+    return { from, to };
+  }
+  return from < other.from ? { from, to: other.from } : { from: earliest(other.to, to), to };
+}
+
 export function divideSeat<Person extends Holder>(
   seat: Seat<Person>,
   corrections: Map<string, Span>,
 ): Earnings<Person>[] {
   const recorded = recordedSpans(seat);
+  const spans = paidSpans(recorded, corrections);
   const asRecorded = purseOf(seat.fundedCents);
   const asCorrected = purseOf(seat.fundedCents);
   const claims = seat.holders.map((holder) => {
-    const span = corrections.get(holder.id) ?? recorded.get(holder.id);
+    const span = spans.get(holder.id);
     const before = asRecorded(worth(seat, holder, recorded.get(holder.id)));
     return { after: asCorrected(worth(seat, holder, span)), before, holder, span };
   });

@@ -1,27 +1,12 @@
 import type { Sweep } from '../background/sweep';
 import type { Context } from '../context';
-import type { Change } from '../database/change';
-import type { Outcome } from './PaymentProcessor';
-import type { PaymentRow } from './tables';
-
-import { formatCents } from '@cordon/contract/money';
-import { DAY, HOUR, plus } from '@cordon/contract/time';
+import type { Attempt, Outgoing } from './recordAttempt';
 
 import { defineTask } from '../background/task';
 import { runChange, SERVER } from '../database/change';
-import { notify, notifyOperators } from '../notifications/notify';
-import { found } from '../Refusal';
-import { readJob } from '../staffing/team';
+import { found, Refusal } from '../Refusal';
 import { accountOf, askProcessor, moveMoney } from './processor';
-
-const FIRST_RETRY = HOUR;
-const SLOWEST_RETRY = DAY;
-
-type Outgoing = {
-  chargeRef: null | string;
-  memberId: null | string;
-  memberName: null | string;
-} & PaymentRow;
+import { recordAttempt } from './recordAttempt';
 
 /** Pays out or refunds one line of the ledger. */
 export const sendPayment = defineTask('send-payment', async (context, { id }: { id: string }) => {
@@ -41,12 +26,16 @@ export const sendPayment = defineTask('send-payment', async (context, { id }: { 
   if (!payment) {
     return;
   }
-  const outcome = await attempt(context, payment);
-  await runChange(context, SERVER, (change) => record(change, payment, outcome));
+  const outcome = await attempt(context, payment).catch((error: unknown): Attempt => {
+    if (error instanceof Refusal) {
+      return { status: 'unknown' };
+    }
+    throw error;
+  });
+  await runChange(context, SERVER, (change) => recordAttempt(change, payment, outcome));
 });
 
-/** Undefined while the contractor has no payout account. */
-async function attempt(context: Context, payment: Outgoing): Promise<Outcome | undefined> {
+async function attempt(context: Context, payment: Outgoing): Promise<Attempt> {
   const { amountCents, chargeRef, id, jobId, memberId } = payment;
   const movement = { amountCents, jobId, key: `${id}:${payment.attempt}` };
   if (memberId === null) {
@@ -54,65 +43,12 @@ async function attempt(context: Context, payment: Outgoing): Promise<Outcome | u
   }
   const account = await accountOf(context, { id: memberId, kind: 'payee' });
   const method = await askProcessor(context, (processor) => processor.connectedMethod(account));
-  return method === null ? undefined : moveMoney(context, 'transfer', account, movement);
-}
-
-async function record(change: Change, payment: Outgoing, outcome?: Outcome): Promise<void> {
-  const { amountCents, assignmentId, attempt: tried, id, memberId, memberName } = payment;
-  const updated = await change.db
-    .updateTable('payments')
-    .set(resultOf(payment, change.now, outcome))
-    // Another server may have made this same attempt, and recorded it first.
-    .where((where) => where.and({ attempt: tried, id, settledAt: null }))
-    .returning('status')
-    .executeTakeFirst();
-  if (!outcome || !updated || updated.status === payment.status) {
-    return;
+  if (method !== null) {
+    return moveMoney(context, 'transfer', account, movement);
   }
-
-  const job = await readJob(change.db, payment.jobId);
-  const { status } = updated;
-  const failure = outcome.status === 'declined' ? outcome.message : undefined;
-  const summary = `${formatCents(amountCents)} ${failure ? 'could not be sent' : status}`;
-  change.audit(job, {
-    detail: [memberName ?? 'To the organization’s card', failure].filter(Boolean).join(' · '),
-    payload: { amountCents, assignmentId, paymentId: id, status },
-    summary,
-    type: `payment.${status}`,
-  });
-  const notice = {
-    body: failure
-      ? `${failure} The money is still held, and will be tried again.`
-      : `For ${job.title}.`,
-    email: Boolean(failure),
-    kind: `payment_${status}`,
-    subject: { id: job.id, type: 'payments' },
-    title: summary,
-  } as const;
-  await (memberId
-    ? notify(change, [memberId], notice)
-    : notifyOperators(change, job.orgId, notice));
-}
-
-function resultOf(
-  { attempt: tried, kind }: Outgoing,
-  now: string,
-  outcome?: Outcome,
-): Partial<PaymentRow> {
-  const dueAt = plus(now, Math.min(FIRST_RETRY * 2 ** tried, SLOWEST_RETRY));
-  if (!outcome) {
-    return { dueAt };
-  }
-  if (outcome.status === 'declined') {
-    return { attempt: tried + 1, dueAt, failure: outcome.message, status: 'failed' };
-  }
-  return {
-    dueAt: null,
-    failure: null,
-    processorRef: outcome.ref,
-    settledAt: now,
-    status: kind === 'refund' ? 'refunded' : 'paid',
-  };
+  // The account may have been removed after a transfer whose answer was lost.
+  const earlier = await askProcessor(context, (processor) => processor.lookUp(movement.key));
+  return earlier ?? { status: 'no_account' };
 }
 
 export const retryPayments: Sweep = {
