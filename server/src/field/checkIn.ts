@@ -1,6 +1,5 @@
 import type { Tap } from '@cordon/contract/field/calls';
 import type { Assignment } from '@cordon/contract/staffing/assignment';
-import type { MemberRow } from '../accounts/tables';
 import type { Change } from '../database/change';
 import type { HeldPlace } from '../staffing/recheckPlaces';
 
@@ -9,13 +8,13 @@ import { NOT_CONFIRMED } from '@cordon/contract/jobs/names';
 import { holdsSeat } from '@cordon/contract/staffing/assignment';
 import { plus } from '@cordon/contract/time';
 
-import { lockMember } from '../accounts/members';
 import { startJob } from '../jobs/lifecycle';
 import { notifyOperators } from '../notifications/notify';
 import { found, Refusal } from '../Refusal';
 import { clearGap } from '../staffing/lostSeats';
 import { moveAssignment } from '../staffing/moveAssignment';
-import { assignmentOf, lockOwnTeam, placeHolders, roleOf } from '../staffing/team';
+import { askToStay } from '../staffing/stayOn';
+import { placeHolders, roleOf } from '../staffing/team';
 import { isBookedElsewhere, vetPlace } from '../staffing/vet';
 import { readTap } from './taps';
 import { nextWelfareCheck } from './welfare';
@@ -39,7 +38,8 @@ export async function checkIn(
   if (holdsSeat(place) && !ok) {
     throw new Refusal('not_eligible', message);
   }
-  const seated = holdsSeat(place) || (ok && (await canTakeSeatBack(change, held)));
+  const tookSeatBack = !holdsSeat(place) && ok && (await canTakeSeatBack(change, held));
+  const seated = holdsSeat(place) || tookSeatBack;
   if (!seated && place.checkInMethod !== null) {
     return place;
   }
@@ -72,6 +72,9 @@ export async function checkIn(
       account,
     );
     await clearGap(change, team, roleOf(team, place.roleId), found(place.seat));
+    if (tookSeatBack && place.endAt < job.endAt) {
+      await askToStay(change, team, place);
+    }
   } else {
     await moveAssignment(change, team, place, arrival, {
       ...account,
@@ -88,35 +91,6 @@ export async function checkIn(
       subject: { id: job.id, type: 'deployment' },
       title: summary,
     });
-  }
-  return place;
-}
-
-export async function markPresent(
-  change: Change,
-  operator: MemberRow,
-  id: string,
-): Promise<Assignment> {
-  const { jobId, memberId } = found(
-    await change.db
-      .selectFrom('assignments')
-      .select(['jobId', 'memberId'])
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-  const member = await lockMember(change, memberId);
-  const team = await lockOwnTeam(change, operator, jobId);
-  if (member.status !== 'active') {
-    throw new Refusal('not_eligible', `${member.name} is suspended.`);
-  }
-  const place = await checkIn(
-    change,
-    { place: assignmentOf(team, id), team },
-    {},
-    'marked_present',
-  );
-  if (place.status !== 'on_duty') {
-    throw new Refusal('no_place', `${member.name} cannot take this seat back.`);
   }
   return place;
 }

@@ -5,7 +5,7 @@ import type { Change } from '../database/change';
 import type { HeldPlace } from '../staffing/recheckPlaces';
 
 import { EARLY_CHECK_OUT } from '@cordon/contract/field/limits';
-import { elapsed } from '@cordon/contract/time';
+import { earliest, elapsed } from '@cordon/contract/time';
 
 import { Refusal } from '../Refusal';
 import { coverFor } from '../staffing/losePlace';
@@ -17,11 +17,17 @@ export async function checkOut(change: Change, held: HeldPlace, tap: Tap): Promi
   if (place.checkedInAt === null) {
     throw new Refusal('not_checked_in');
   }
-  // A repeat, or the place ended another way while the tap waited on the phone.
-  if (place.status !== 'on_duty') {
+  if (place.checkedOutAt !== null || team.job.finishedAt !== null) {
     return place;
   }
   const { countsAt, detail, payload } = readTap(tap, team.job, place.checkedInAt, change.now);
+  // The place ended another way while the tap waited on the phone. The tap still bounds the pay.
+  if (place.status !== 'on_duty') {
+    const summary = `${place.memberName} checked out`;
+    const account = { detail, payload, summary, type: 'assignment.late_check_out' } as const;
+    const checkedOutAt = earliest(countsAt, place.endedAt);
+    return moveAssignment(change, team, place, { checkedOutAt }, account);
+  }
   const endReason = reasonFor(held, countsAt);
   const summary = `${place.memberName} checked out${endReason === 'left_early' ? ' early' : ''}`;
   await moveAssignment(

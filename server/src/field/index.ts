@@ -6,10 +6,12 @@ import { action, bearerToken, route, selfAdmittingRoute } from '../http/route';
 import { overseenJob } from '../jobs/sightOf';
 import { found } from '../Refusal';
 import { teamOf } from '../staffing/team';
-import { checkIn, markPresent } from './checkIn';
+import { checkIn } from './checkIn';
 import { checkOut } from './checkOut';
 import { licenseWarnings } from './licenseWarnings';
+import { markPresent } from './markPresent';
 import { readLive } from './readLive';
+import { resumeWelfare } from './resumeWelfare';
 import { takePing } from './takePing';
 import { lockOwnSeat } from './taps';
 import { checkWelfare, confirmWelfare } from './welfare';
@@ -38,5 +40,5 @@ export const field: Feature = {
       return { warnings: await licenseWarnings(db, team.assignments, now) };
     }),
   ],
-  sweeps: [checkWelfare],
+  sweeps: [checkWelfare, resumeWelfare],
 };

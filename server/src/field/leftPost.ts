@@ -44,11 +44,13 @@ async function settleCrossing(
 ): Promise<void> {
   const team = await lockTeam(change, ping.jobId);
   const place = team.assignments.find(
-    (held) => held.memberId === memberId && held.status === 'on_duty',
+    (held) => held.memberId === memberId && held.status === 'on_duty' && ping.at < held.endAt,
   );
   const away = Boolean(place?.leftPostAt);
   const fixes = await newestFixes(change.db, ping.jobId, [memberId], FIXES_IN_A_ROW);
-  if (!place || fixes.filter((fix) => crosses(fix, post, away)).length < FIXES_IN_A_ROW) {
+  // One fix that was sent twice is still one.
+  const crossings = new Set(fixes.filter((fix) => crosses(fix, post, away)).map(({ at }) => at));
+  if (!place || crossings.size < FIXES_IN_A_ROW) {
     return;
   }
   if (away) {

@@ -2,7 +2,7 @@ import type { LiveView } from '@cordon/contract/field/calls';
 import type { MemberRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
 
-import { unresolvedAlerts } from '../duress/alerts';
+import { alertsFor } from '../duress/alerts';
 import { overseenJob } from '../jobs/sightOf';
 import { found } from '../Refusal';
 import { newestFixes } from './positions';
@@ -18,7 +18,7 @@ export async function readLive(db: Database, member: MemberRow, jobId: string): 
   found(holders.includes(member.id) || (await overseenJob(db, member, jobId)));
   const [positions, alerts] = await Promise.all([
     newestFixes(db, jobId, holders),
-    unresolvedAlerts(db).where('jobId', '=', jobId).execute(),
+    alertsFor(db, member).where('jobId', '=', jobId).execute(),
   ]);
   return { alerts, positions };
 }

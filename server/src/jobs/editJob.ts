@@ -7,7 +7,7 @@ import { formatShift } from '@cordon/contract/wording';
 
 import { notify } from '../notifications/notify';
 import { Refusal } from '../Refusal';
-import { closeOffer } from '../staffing/sendOffers';
+import { closeOffersForNewTerms, renewOffers } from '../staffing/renewOffers';
 import { placeHolders, readTeam } from '../staffing/team';
 import { offerEveryRole, publishJob } from './lifecycle';
 import { requireNotOver, roleTermsOf, termsOf } from './terms';
@@ -24,6 +24,7 @@ export async function editJob(change: Change, before: Team, posting: Posting): P
   }
 
   const newTerms = changesTerms(before, posting);
+  const closedOffers = newTerms ? await closeOffersForNewTerms(change, before) : [];
   if (newTerms) {
     await replaceTerms(change, before, posting);
   }
@@ -52,6 +53,8 @@ export async function editJob(change: Change, before: Team, posting: Posting): P
     requireNotOver(posting, change.now);
     await publishJob(change, team);
   } else if (job.status === 'open' && newTerms) {
+    const picks = closedOffers.filter(({ source }) => source === 'picked');
+    await renewOffers(change, team, picks);
     await offerEveryRole(change, team);
   }
   return team;
@@ -77,9 +80,6 @@ async function replaceTerms(change: Change, team: Team, posting: Posting): Promi
   }
   requireNotOver(posting, change.now);
 
-  for (const offer of team.assignments.filter(({ status }) => status === 'offered')) {
-    await closeOffer(change, team, offer, 'terms_changed');
-  }
   await db
     .updateTable('assignments')
     .set({ superseded: true })

@@ -5,7 +5,8 @@ import * as calls from '@cordon/contract/payments/calls';
 
 import { action, route } from '../http/route';
 import { presentJob } from '../jobs/presentJob';
-import { answerLaterEnd, endUnextendedShifts } from '../staffing/laterEnd';
+import { endUnextendedShifts } from '../staffing/endShifts';
+import { answerLaterEnd } from '../staffing/stayOn';
 import { lockOwnTeam, readOwnTeam } from '../staffing/team';
 import { chargeFor, followUpCharge } from './charges';
 import { correctTimes } from './correctTimes';

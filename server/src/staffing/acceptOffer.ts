@@ -8,7 +8,7 @@ import { nextBackupRank } from '@cordon/contract/staffing/coverage';
 
 import { notifyOperators } from '../notifications/notify';
 import { Refusal } from '../Refusal';
-import { activateBackup } from './losePlace';
+import { fillLostSeat } from './losePlace';
 import { clearGap } from './lostSeats';
 import { moveAssignment } from './moveAssignment';
 import { answerNotice } from './notices';
@@ -47,12 +47,9 @@ export async function acceptOffer(
   );
   await notifyOperators(change, job.orgId, answerNotice(job, role, summary));
 
-  const [lostSeat] = role.lostSeats;
-  if (offer.seat !== null) {
-    await clearGap(change, team, role, offer.seat);
-  } else if (lostSeat !== undefined) {
-    await activateBackup(change, team, role, lostSeat, 'A seat was empty');
-  }
+  await (offer.seat === null
+    ? fillLostSeat(change, team, role)
+    : clearGap(change, team, role, offer.seat));
   return offer;
 }
 

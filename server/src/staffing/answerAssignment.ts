@@ -27,6 +27,7 @@ export async function lockOwnAssignment(
   return found(assignment.memberId === memberId && { assignment, team });
 }
 
+/** The same answer again, as after a lost response, changes nothing. */
 export async function answerAssignment(
   change: Change,
   memberId: string,
@@ -34,6 +35,15 @@ export async function answerAssignment(
   { action, as }: Answer,
 ): Promise<Assignment> {
   const { assignment, team } = await lockOwnAssignment(change, memberId, id);
+  const kind = as ?? assignment.kind;
+  const alreadyGiven = {
+    accept: holdsPlace(assignment) && kind === assignment.kind,
+    decline: assignment.status === 'declined',
+    withdraw: assignment.endReason === 'withdrew',
+  };
+  if (alreadyGiven[action]) {
+    return assignment;
+  }
 
   if (action === 'withdraw') {
     return withdraw(change, team, assignment);
@@ -44,9 +54,15 @@ export async function answerAssignment(
   if (assignment.status === 'expired' || change.now >= assignment.offerExpiresAt) {
     throw new Refusal('offer_expired');
   }
-  return action === 'accept'
-    ? acceptOffer(change, team, assignment, as ?? assignment.kind)
-    : decline(change, team, assignment);
+  if (action === 'decline') {
+    return decline(change, team, assignment);
+  }
+  await acceptOffer(change, team, assignment, kind);
+  // A short trusted list may all say yes and still leave the role uncovered.
+  if (team.job.reach === 'trusted_first' && assignment.source === 'matched') {
+    await sendNextWave(change, team, roleOf(team, assignment.roleId));
+  }
+  return assignment;
 }
 
 async function decline(change: Change, team: Team, offer: Assignment): Promise<Assignment> {

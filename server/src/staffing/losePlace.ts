@@ -1,7 +1,10 @@
 import type { Assignment, EndReason } from '@cordon/contract/staffing/assignment';
+import type { Instant } from '@cordon/contract/time';
 import type { Change } from '../database/change';
 import type { RoleRow } from '../jobs/tables';
 import type { Team } from './team';
+
+import { latest } from '@cordon/contract/time';
 
 import { notify, notifyOperators } from '../notifications/notify';
 import { clearGap, flagGap } from './lostSeats';
@@ -54,22 +57,33 @@ export async function coverFor(
   }
   if (ended.seat === null) {
     await notifyOperators(change, job.orgId, notices.backupLostNotice(job, role, cause));
-  } else if (!(await activateBackup(change, team, role, ended.seat, cause))) {
+    return;
+  }
+  // A shift that ran its course is covered only by someone who stays later than it did.
+  const from = ended.endReason === 'shift_ended' ? latest(ended.endAt, change.now) : change.now;
+  if (!(await activateBackup(change, team, role, { cause, from, seat: ended.seat }))) {
     await flagGap(change, team, role, ended.seat, cause);
   }
 }
 
+/** Follows a backup's arrival, or their agreeing to stay later. */
+export async function fillLostSeat(change: Change, team: Team, role: RoleRow): Promise<void> {
+  const [seat] = role.lostSeats;
+  if (seat !== undefined) {
+    await activateBackup(change, team, role, { cause: 'A seat was empty', from: change.now, seat });
+  }
+}
+
 /** Resolves to whether anyone eligible was waiting. */
-export async function activateBackup(
+async function activateBackup(
   change: Change,
   team: Team,
   role: RoleRow,
-  seat: number,
-  cause: string,
+  { cause, from, seat }: { cause: string; from: Instant; seat: number },
 ): Promise<boolean> {
   const { job } = team;
   const waiting = backupsInOrder(assignmentsIn(team, role.id));
-  for (const backup of waiting.filter(({ endAt }) => endAt > change.now)) {
+  for (const backup of waiting.filter(({ endAt }) => endAt > from)) {
     const { credentials, ok } = await vetPlace(change.db, team, backup);
     if (!ok) {
       await losePlace(change, team, backup, 'ineligible');

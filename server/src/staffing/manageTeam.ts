@@ -24,6 +24,9 @@ export async function release(
 ): Promise<Assignment> {
   const team = await lockStaffableTeam(change, operator, 'assignments', id);
   const place = assignmentOf(team, id);
+  if (place.endReason === 'released') {
+    return place;
+  }
   if (place.status === 'offered') {
     return closeOffer(change, team, place, 'released');
   }

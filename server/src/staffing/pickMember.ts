@@ -10,7 +10,7 @@ import { found, Refusal } from '../Refusal';
 import { offerExpiry, requireBackupRoom, requireStaffable } from './rules';
 import { closeOffer, sendOffers } from './sendOffers';
 import { assignmentsIn, jobIdOf, lockOwnTeam, roleOf } from './team';
-import { isBookedElsewhere, requireEligible } from './vet';
+import { obstacleTo } from './vet';
 
 export async function pickMember(
   change: Change,
@@ -24,21 +24,21 @@ export async function pickMember(
   const unanswered = theirs.find(({ status }) => status === 'offered');
 
   requireStaffable(team.job, change.now);
-  if (member.role !== 'contractor' || member.status !== 'active') {
-    throw new Refusal('not_eligible', 'Only a verified contractor can be offered a place.');
-  }
   if (theirs.some(holdsPlace)) {
     throw new Refusal('already_placed', `${member.name} already holds a place in this job.`);
   }
   if (unanswered?.source === 'picked' && unanswered.offerExpiresAt > change.now) {
+    if (unanswered.roleId === roleId && unanswered.rank === rank) {
+      return unanswered;
+    }
     throw new Refusal('already_offered');
   }
   if (kind === 'backup') {
     requireBackupRoom(role, assignmentsIn(team, roleId));
   }
-  await requireEligible(change.db, memberId, team.job, role);
-  if (await isBookedElsewhere(change.db, memberId, team.job)) {
-    throw new Refusal('overlap', `${member.name} is booked on another job at this time.`);
+  const obstacle = await obstacleTo(change.db, team, { memberId, roleId });
+  if (obstacle) {
+    throw obstacle;
   }
 
   if (unanswered) {

@@ -46,6 +46,29 @@ export async function requireEligible(...subject: Parameters<typeof vet>): Promi
   return credentials;
 }
 
+/** Why the member cannot serve in the role until the job's end, if anything stops them. */
+export async function obstacleTo(
+  db: Database,
+  team: Team,
+  { memberId, roleId }: Pick<Assignment, 'memberId' | 'roleId'>,
+): Promise<Refusal | undefined> {
+  const member = await db
+    .selectFrom('members')
+    .select('name')
+    .where((where) => where.and({ id: memberId, role: 'contractor', status: 'active' }))
+    .executeTakeFirst();
+  if (!member) {
+    return new Refusal('not_eligible', 'Only a verified contractor can hold a place.');
+  }
+  const { message, ok } = await vet(db, memberId, team.job, roleOf(team, roleId));
+  if (!ok) {
+    return new Refusal('not_eligible', message);
+  }
+  return (await isBookedElsewhere(db, memberId, team.job))
+    ? new Refusal('overlap', `${member.name} is booked on another job at this time.`)
+    : undefined;
+}
+
 /** Intervals are half-open: a shift may begin as another ends. */
 export async function isBookedElsewhere(
   db: Database,
