@@ -24,9 +24,17 @@ export async function lockMember({ db }: Change, id: string): Promise<MemberRow>
 }
 
 /** For the caller: a suspension may have landed while their call waited for the lock. */
-export async function lockActiveMember(change: Change, id: string): Promise<void> {
-  if ((await lockMember(change, id)).status !== 'active') {
+export async function lockUnsuspendedMember(change: Change, id: string): Promise<MemberRow> {
+  const member = await lockMember(change, id);
+  if (member.status === 'suspended') {
     throw new Refusal('suspended');
+  }
+  return member;
+}
+
+export async function lockActiveMember(change: Change, id: string): Promise<void> {
+  if ((await lockUnsuspendedMember(change, id)).status !== 'active') {
+    throw new Refusal('pending_review');
   }
 }
 

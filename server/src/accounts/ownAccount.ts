@@ -9,17 +9,17 @@ import { credentialsOf, presentCredential } from '../credentials/credentialsOf';
 import { openInvitations } from '../organizations/invitations';
 import { readOrganization } from '../organizations/membership';
 import { invalidField } from '../Refusal';
-import { lockMember, presentMember, storedHome, updateMember } from './members';
+import { lockUnsuspendedMember, presentMember, storedHome, updateMember } from './members';
 
 export async function readMe(db: Database, { email, member }: Session, now: Instant): Promise<Me> {
   const isContractor = member?.role === 'contractor';
   const credentials = isContractor ? await credentialsOf(db, member.id) : [];
   const needsFirm = !isContractor && !member?.orgId;
   const missing: Me['missing'] = [];
-  if (
-    isContractor &&
-    !credentials.some(({ status }) => status === 'submitted' || status === 'verified')
-  ) {
+  const hasOne = credentials.some(
+    ({ lapsesAt, status }) => status !== 'rejected' && lapsesAt > now,
+  );
+  if (isContractor && !hasOne) {
     missing.push('credential');
   }
   if (member && needsFirm) {
@@ -40,7 +40,7 @@ export async function editProfile(
   memberId: string,
   { homeGeo, ...edit }: ProfileEdit,
 ): Promise<MemberRow> {
-  const member = await lockMember(change, memberId);
+  const member = await lockUnsuspendedMember(change, memberId);
   if (edit.name !== undefined && edit.name !== member.name) {
     const held = await credentialsOf(change.db, memberId);
     // Otherwise a verified account could be handed to someone else.

@@ -35,6 +35,14 @@ export const mailCode = defineTask(
       .set({ codeHash: hashSecret(code) })
       .where('id', '=', id)
       .where('requestedAt', '>', plus(clock.now(), -CODE_LIFE))
+      // Decided here, so that the console answers a stranger just as it does a reviewer.
+      .where((where) =>
+        where('audience', '=', 'member').or(
+          'email',
+          'in',
+          db.selectFrom('reviewers').select('email'),
+        ),
+      )
       .returning('email')
       .executeTakeFirst();
     if (request) {

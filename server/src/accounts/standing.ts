@@ -1,11 +1,13 @@
 import type { Change } from '../database/change';
 import type { MemberRow } from './tables';
 
+import { memberStatus } from '@cordon/contract/accounts/member';
+
 import { credentialsOf } from '../credentials/credentialsOf';
 import { rooms } from '../live/rooms';
 import { roomsOfMember } from '../live/roomsOf';
 import { notify } from '../notifications/notify';
-import { Refusal } from '../Refusal';
+import { invalidField, Refusal } from '../Refusal';
 import { lockPlacesOf, recheckPlaces } from '../staffing/recheckPlaces';
 import { updateMember } from './members';
 
@@ -76,6 +78,24 @@ export async function reinstateMember(change: Change, member: MemberRow): Promis
     member,
     { status: member.approvedAt ? 'active' : 'pending_review' },
     { summary: `${member.name} reinstated`, type: 'member.reinstated' },
+  );
+}
+
+export async function renameMember(
+  change: Change,
+  member: MemberRow,
+  name: string,
+): Promise<MemberRow> {
+  requireStatus(member, ...memberStatus.options);
+  if (name === member.name) {
+    throw invalidField('name', 'This is their name already.');
+  }
+  await tell(change, member, 'Your name was corrected', `It now reads ${name}.`);
+  return updateMember(
+    change,
+    member,
+    { name },
+    { detail: `Was ${member.name}`, summary: `Name corrected to ${name}`, type: 'member.renamed' },
   );
 }
 

@@ -10,6 +10,7 @@ import { formatCalendarDate } from '@cordon/contract/wording';
 import { announceAccountChange, lockMember } from '../accounts/members';
 import { found } from '../Refusal';
 import { lockPlacesOf, recheckPlaces } from '../staffing/recheckPlaces';
+import { vetPlace } from '../staffing/vet';
 
 type CredentialEvent = 'corrected' | 'expiring' | CredentialRow['status'];
 
@@ -43,20 +44,21 @@ export async function changeCredential(
     .where('id', '=', locked.credential.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  recordCredential(change, { ...locked, credential }, event);
+  await recordCredential(change, { ...locked, credential }, event);
   await recheckPlaces(change, locked.holder, locked.held);
   return credential;
 }
 
-export function recordCredential(
+export async function recordCredential(
   change: Change,
   { credential, held, holder }: LockedCredential,
   event: CredentialEvent,
-): void {
-  const { expiresAt, id, jurisdiction, rejectionReason, status, type } = credential;
+): Promise<void> {
+  const { expiresAt, id, jurisdiction, lapsesAt, memberId, rejectionReason, status, type } =
+    credential;
   const entry: AuditEntry = {
     detail: `${credentialName(credential)} · expiry ${formatCalendarDate(expiresAt)}`,
-    payload: { credentialId: id, expiresAt, jurisdiction, memberId: holder.id, status, type },
+    payload: { credentialId: id, expiresAt, jurisdiction, lapsesAt, memberId, status, type },
     summary: `${holder.name}’s credential ${event}`,
     type: `credential.${event}`,
   };
@@ -65,6 +67,10 @@ export function recordCredential(
     ...entry,
     detail: [entry.detail, rejectionReason].filter(Boolean).join(' · '),
   });
-  held.forEach(({ team }) => change.audit(team.job, entry));
+  for (const { place, team } of held) {
+    // Which licenses satisfy the role from here on: a renewal may stand in for this one.
+    const { credentials } = await vetPlace(change.db, team, place);
+    change.audit(team.job, { ...entry, payload: { ...entry.payload, credentials } });
+  }
   announceAccountChange(change, holder.id);
 }

@@ -5,7 +5,7 @@ import type { CredentialRow } from './tables';
 
 import { lapseOf } from '@cordon/contract/credentials/expiry';
 
-import { lockMember } from '../accounts/members';
+import { lockUnsuspendedMember } from '../accounts/members';
 import { storePhoto } from '../photos/storedPhotos';
 import { invalidField, Refusal } from '../Refusal';
 import { lockPlacesOf } from '../staffing/recheckPlaces';
@@ -19,7 +19,7 @@ export async function submitCredential(
   fields: CredentialFields,
   photo: PreparedPhoto,
 ): Promise<CredentialRow> {
-  const holder = await lockMember(change, memberId);
+  const holder = await lockUnsuspendedMember(change, memberId);
   if (holder.role !== 'contractor') {
     throw new Refusal('forbidden', 'Only contractors hold credentials.');
   }
@@ -58,7 +58,7 @@ export async function submitCredential(
     .values({ ...details, createdAt: change.now, lapsesAt, memberId, photoId, status: 'submitted' })
     .returningAll()
     .executeTakeFirstOrThrow();
-  recordCredential(
+  await recordCredential(
     change,
     { credential, held: await lockPlacesOf(change, memberId), holder },
     'submitted',

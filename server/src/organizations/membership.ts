@@ -142,23 +142,20 @@ export async function removeColleague(change: Change, owner: MemberRow, id: stri
   });
 }
 
-/** When an owner leaves, the longest-standing operator takes over, if there is one. */
-export async function passOwnershipOn({ db }: Change, leaving: MemberRow): Promise<void> {
+/** The longest-standing operator takes over from an owner who leaves. With none, nobody can join. */
+export async function passOwnershipOn({ db }: Change, { id, orgId }: MemberRow): Promise<void> {
   const heir = await db
     .selectFrom('members')
     .select('id')
-    .where('orgId', '=', leaving.orgId)
-    .where((where) => where.and({ role: 'operator', status: 'active' }))
-    .where('id', '<>', leaving.id)
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'operator')
+    .where('id', '<>', id)
+    .orderBy(sql`array_position(array['active', 'pending_review'], status)`)
     .orderBy('createdAt')
     .executeTakeFirst();
-  if (heir) {
-    await db
-      .updateTable('organizations')
-      .set({ ownerId: heir.id })
-      .where('ownerId', '=', leaving.id)
-      .execute();
-  }
+  await (heir
+    ? db.updateTable('organizations').set({ ownerId: heir.id }).where('ownerId', '=', id).execute()
+    : db.deleteFrom('invitations').where('orgId', '=', orgId).execute());
 }
 
 async function lockColleague(change: Change, owner: MemberRow, id: string): Promise<MemberRow> {

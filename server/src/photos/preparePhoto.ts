@@ -11,6 +11,13 @@ const MAX_MEGAPIXELS = 110;
 const MAX_PROGRESSIVE_MEGAPIXELS = 25;
 const STORED_EDGE_PIXELS = 2560;
 
+const READABLE = /^(?:\xFF\xD8|\x89PNG|RIFF.{4}WEBP|.{4}ftypavif)/s;
+const UNREADABLE: [mark: RegExp, advice: string][] = [
+  [/^$/, 'This file is empty. Take the photo again.'],
+  [/^%PDF-/, 'This is a PDF. Send a photo or a screenshot of the page.'],
+  [/^.{4}ftyp(?:he[iv]|m[is]f1)/s, 'This photo is in the HEIC format. Send it as a JPEG or PNG.'],
+];
+
 export interface PreparedPhoto {
   digest: Buffer;
   height: number;
@@ -23,17 +30,9 @@ const oneAtATime = pLimit(1);
 
 /** Judges a file by its bytes, and gives it back upright, scaled down and without metadata. */
 export async function preparePhoto(file: Buffer): Promise<PreparedPhoto> {
-  if (file.length === 0) {
-    throw new Refusal('unreadable_photo', 'This file is empty. Take the photo again.');
-  }
-  if (file.subarray(0, 5).toString() === '%PDF-') {
-    throw new Refusal(
-      'unreadable_photo',
-      'This is a PDF. Send a photo or a screenshot of the page.',
-    );
-  }
+  requireKnownFormat(file);
   const picture = sharp(file, { failOn: 'truncated', limitInputPixels: false });
-  requireDecodable(await picture.metadata().catch(() => undefined));
+  requireWithinLimit(await picture.metadata().catch(refuseAsDamaged));
 
   const { data: jpeg, info } = await oneAtATime(() =>
     picture
@@ -42,23 +41,23 @@ export async function preparePhoto(file: Buffer): Promise<PreparedPhoto> {
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
       .toBuffer({ resolveWithObject: true }),
-  ).catch(() => {
-    throw new Refusal('unreadable_photo', 'This photo is cut off or damaged. Take it again.');
-  });
+  ).catch(refuseAsDamaged);
   return { digest: hash('sha256', jpeg, 'buffer'), height: info.height, jpeg, width: info.width };
 }
 
-function requireDecodable(metadata: Metadata | undefined): void {
-  if (!metadata || !['heif', 'jpeg', 'png', 'webp'].includes(metadata.format)) {
-    throw new Refusal('unreadable_photo');
+/** By the first bytes, so that a stranger's file never reaches sharp's SVG or TIFF parser. */
+function requireKnownFormat(file: Buffer): void {
+  const opening = file.toString('latin1', 0, 12);
+  if (!READABLE.test(opening)) {
+    throw new Refusal('unreadable_photo', UNREADABLE.find(([mark]) => mark.test(opening))?.[1]);
   }
-  const { compression, format, height, isProgressive, width } = metadata;
-  if (compression === 'hevc') {
-    throw new Refusal(
-      'unreadable_photo',
-      'This photo is in the HEIC format. Send it as a JPEG or PNG.',
-    );
-  }
+}
+
+function refuseAsDamaged(): never {
+  throw new Refusal('unreadable_photo', 'This photo is cut off or damaged. Take it again.');
+}
+
+function requireWithinLimit({ format, height, isProgressive, width }: Metadata): void {
   const decodedWhole = isProgressive || format === 'heif' || format === 'webp';
   const limit = decodedWhole ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
   if (width * height > limit * 1e6) {
