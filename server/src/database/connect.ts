@@ -1,14 +1,27 @@
+import type { Instant } from '@cordon/contract/time';
 import type { Parts } from '../parts';
 import type { Database, Tables } from './tables';
 
 import { SECOND, toInstant } from '@cordon/contract/time';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 
+import { Dialect } from './dialect';
+import { preparing } from './preparing';
+
 const CONNECT_TIMEOUT = 5 * SECOND;
+// A connection keeps its plans, and one made for a small table must not outlive its growth.
+const LIFETIME_SECONDS = 60;
+// Every query here is short and finds its rows by index, so compiling or sharing one only costs.
+const SESSION = [
+  'timezone=UTC',
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  'random_page_cost=1.1',
+];
 
 const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, readInstant);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 // By default a date becomes local midnight, which is another day in other zones.
 types.setTypeParser(pg.types.builtins.DATE, String);
@@ -22,16 +35,21 @@ export function connect(
     connectionTimeoutMillis: CONNECT_TIMEOUT,
     keepAlive: true,
     max: size,
+    maxLifetimeSeconds: LIFETIME_SECONDS,
     min: 1,
+    options: SESSION.map((setting) => `-c ${setting}`).join(' '),
     types,
   });
   // Without both listeners, a cut connection ends the process.
   const report = (error: Error): void => log.warn({ err: error }, 'database connection lost');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
 
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool };
+  return { db: new Kysely<Tables>({ dialect: new Dialect({ pool: preparing(pool) }) }), pool };
+}
+
+/** "2027-03-01 17:00:00.5+00" is nearly an instant already, and a `Date` costs ten times as much. */
+function readInstant(text: string): Instant {
+  return text.endsWith('+00')
+    ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`
+    : toInstant(text);
 }

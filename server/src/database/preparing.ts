@@ -1,9 +1,11 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type { FieldDef, Pool, PoolClient } from 'pg';
+import type { DatabaseError, FieldDef, Pool, PoolClient } from 'pg';
 
 // Bounds what a connection keeps in PostgreSQL's memory. The rest run unprepared.
 const MAX_STATEMENTS = 400;
 const MAX_PARAMETERS = 200;
+// What a prepared `select *` fails with once a newer release has added a column.
+const COLUMNS_CHANGED = '0A000';
 
 type RowReader = (values: unknown[]) => Record<string, unknown>;
 
@@ -28,6 +30,7 @@ export function preparing(pool: Pool): PostgresPool {
 
 function preparingClient(client: PoolClient): PostgresPoolClient {
   const prepared = new Map<string, Statement>();
+  let outdated = false;
 
   async function query(text: string, values: unknown[]): Promise<unknown> {
     const statement = prepared.get(text) ?? {};
@@ -37,14 +40,19 @@ function preparingClient(client: PoolClient): PostgresPoolClient {
       statement.name = `statement-${prepared.size}`;
       prepared.set(text, statement);
     }
-    const result = await client.query({ name: statement.name, rowMode: 'array', text, values });
-    const { command, fields = [], rowCount, rows = [] } = result;
-    return { command, rowCount, rows: rows.map((statement.read ??= readerOf(fields))) };
+    try {
+      const result = await client.query({ name: statement.name, rowMode: 'array', text, values });
+      const { command, fields = [], rowCount, rows = [] } = result;
+      return { command, rowCount, rows: rows.map((statement.read ??= readerOf(fields))) };
+    } catch (error) {
+      outdated ||= (error as DatabaseError).code === COLUMNS_CHANGED;
+      throw error;
+    }
   }
 
   return {
     query: query as PostgresPoolClient['query'],
-    release: (discard) => client.release(discard),
+    release: (discard) => client.release(discard || outdated),
   };
 }
 
