@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { defineCall } from '../call';
-import { id } from '../fields';
+import { id, instant } from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { findingsSchema, onPostSchema } from './coverage';
 import { auditEventSchema } from './event';
 
 const ofTrail = {
@@ -20,6 +21,25 @@ export const listEvents = defineCall({
   path: '/audit/:jobId',
   query: pageQuery.extend({ topic: trailFilter.optional() }),
   response: pageOf(auditEventSchema),
+});
+
+export const getFindings = defineCall({
+  ...ofTrail,
+  summary: 'Whether the trail is intact, and everyone on post was licensed',
+  path: '/audit/:jobId/findings',
+  response: findingsSchema,
+});
+
+export const getOnPost = defineCall({
+  ...ofTrail,
+  summary: 'Who held each seat at a moment, and under which licenses, as things stood then',
+  path: '/audit/:jobId/on-post',
+  query: z.object({
+    at: instant
+      .optional()
+      .describe('The shift’s latest moment if left out. One still to come is read as now'),
+  }),
+  response: onPostSchema,
 });
 
 const exportFormat = z.enum(['csv', 'json', 'pdf']);
