@@ -4,23 +4,22 @@ import { losePlace } from './losePlace';
 import { AWAITED_STATUSES, isStaffable } from './rules';
 import { teamSweep } from './teamSweep';
 
+// Whoever held a seat while the server was away may have a check-in queued on their phone.
 const GRACE_AFTER_OUTAGE = 2 * MINUTE;
 
 export const replaceNoShows = teamSweep({
   name: 'replace-no-shows',
-  due: ({ db, uptime }, now) =>
-    db
-      .selectFrom('assignments')
-      .select('jobId')
-      .distinct()
-      .where('status', 'in', AWAITED_STATUSES)
-      .where('checkInDueAt', '<=', now)
-      .where('endAt', '>', now)
-      // Whoever held a seat while the server was away may have a check-in queued on their phone.
-      .$if(elapsed(uptime.since, now) < GRACE_AFTER_OUTAGE, (query) =>
-        query.where('seatGainedAt', '>', uptime.since),
-      )
-      .execute(),
+  due: async ({ db, uptime }, now) =>
+    elapsed(uptime.since, now) < GRACE_AFTER_OUTAGE
+      ? []
+      : db
+          .selectFrom('assignments')
+          .select('jobId')
+          .distinct()
+          .where('status', 'in', AWAITED_STATUSES)
+          .where('checkInDueAt', '<=', now)
+          .where('endAt', '>', now)
+          .execute(),
   async settle(change, team) {
     const absent = team.assignments.filter(
       ({ checkInDueAt, status }) =>
