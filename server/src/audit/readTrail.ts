@@ -20,7 +20,7 @@ const TOPICS: Record<TrailFilter, AuditTopic[]> = {
 
 // Alerts share the event loop. However many trails are being read, one turn of it handles at
 // most two small batches.
-const EVENTS_IN_A_BATCH = 100;
+const EVENTS_IN_A_BATCH = 50;
 const inTurn = pLimit(2);
 
 export type Head = Pick<AuditEvent, 'hash' | 'seq'>;

@@ -3,6 +3,7 @@ import type { Font } from 'fontkit';
 
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { create as readFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
@@ -23,10 +24,8 @@ export const inks = {
 };
 export type Ink = keyof typeof inks;
 
-const { resolve } = createRequire(import.meta.url);
-const REGULAR = resolve('@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf');
-const BOLD = resolve('@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf');
-const LETTERS = new Set((readFont(readFileSync(REGULAR)) as Font).characterSet);
+const REGULAR = loadFace('500Medium');
+const BOLD = loadFace('700Bold');
 
 const STYLES = {
   title: [BOLD, 20, 'text'],
@@ -41,7 +40,7 @@ export type Style = keyof typeof STYLES;
 
 interface Placing extends Pick<
   PDFKit.Mixins.TextOptions,
-  'align' | 'ellipsis' | 'height' | 'width'
+  'align' | 'continued' | 'ellipsis' | 'height' | 'width'
 > {
   ink?: Ink;
   x?: number;
@@ -57,12 +56,20 @@ export class Paper {
   constructor(title: string, now: Instant) {
     this.doc = new PDFDocument({
       bufferPages: true,
-      font: REGULAR,
       info: { CreationDate: new Date(now), Creator: 'Cordon', Title: title },
       lang: 'en-US',
       margins: { bottom: MARGIN + 12, left: MARGIN, right: MARGIN, top: MARGIN },
       size: 'LETTER',
     });
+  }
+
+  /** Writes a few words at a time: alerts share the event loop, and one long text can take seconds. */
+  async flow(text: string, style: Style, placing: Placing): Promise<void> {
+    const pieces = text.match(/.{1,120}(?: |$)|.{120}/gsu) ?? [];
+    for (const [index, piece] of pieces.entries()) {
+      this.write(piece, style, { ...placing, continued: index < pieces.length - 1 });
+      await letOthersRun();
+    }
   }
 
   measure(text: string, style: Style, width = WIDTH): number {
@@ -79,7 +86,6 @@ export class Paper {
     return full;
   }
 
-  /** Long text runs on over as many pages as it needs. */
   write(text: string, style: Style, placing: Placing = {}): void {
     const [font, size, usualInk] = STYLES[style];
     const { ink = usualInk, x = MARGIN, y = this.doc.y, ...layout } = placing;
@@ -92,11 +98,19 @@ export class Paper {
   private printable(text: string): string {
     return text.replaceAll(/[^\S\n]/g, ' ').replaceAll(/[^\n -~]/gu, (letter) => {
       const code = letter.codePointAt(0) ?? 0;
-      if (LETTERS.has(code)) {
+      if (REGULAR.hasGlyphForCodePoint(code)) {
         return letter;
       }
       this.lacksLetters = true;
       return `[U+${code.toString(16).toUpperCase().padStart(4, '0')}]`;
     });
   }
+}
+
+// Parsed once, and not for each document. pdfkit takes a parsed font, though its types do not say so.
+function loadFace(weight: string): Font & PDFKit.Mixins.PDFFontSource {
+  const file = `@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf`;
+  return readFont(readFileSync(createRequire(import.meta.url).resolve(file))) as ReturnType<
+    typeof loadFace
+  >;
 }

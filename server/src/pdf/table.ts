@@ -1,6 +1,5 @@
 import type { Paper, Style } from './Paper';
 
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sum } from '@cordon/contract/payments/quote';
 
 import { heading, paragraph } from './blocks';
@@ -8,6 +7,8 @@ import { inks, MARGIN, WIDTH } from './Paper';
 
 const GUTTER = 8;
 const PADDING = 4;
+// No table has more than one column that can hold a longer text.
+const LONGEST_MEASURED = 300;
 
 /** One line, or a line with quieter ones under it. */
 type Cell = string | string[];
@@ -38,14 +39,13 @@ export async function table(paper: Paper, { columns, empty, rows, title }: Secti
   }
   const shares = Object.values(columns);
   const titles = Object.keys(columns).map((name) => name.toUpperCase());
-  const drawTitles = (): void =>
+  const drawTitles = (): Promise<void> =>
     drawRow(paper, { shares, styles: shares.map(() => 'label') }, titles);
   heading(paper, title);
   paper.doc.y += PADDING;
-  drawTitles();
+  await drawTitles();
   for (const row of rows) {
-    drawRow(paper, { shares }, Array.isArray(row) ? row : row(), drawTitles);
-    await letOthersRun();
+    await drawRow(paper, { shares }, Array.isArray(row) ? row : row(), drawTitles);
   }
 }
 
@@ -57,18 +57,17 @@ export async function facts(
   paper.doc.y += PADDING;
   for (const [label, value] of Object.entries(byLabel)) {
     if (value) {
-      drawRow(paper, { shares: [1, 4], styles: ['strong'] }, [label, value]);
-      await letOthersRun();
+      await drawRow(paper, { shares: [1, 4], styles: ['strong'] }, [label, value]);
     }
   }
 }
 
-function drawRow(
+async function drawRow(
   paper: Paper,
   { shares, styles = [] }: Layout,
   row: Cell[],
-  onNewPage?: () => void,
-): void {
+  onNewPage?: () => Promise<void>,
+): Promise<void> {
   const { doc } = paper;
   const edge = (column: number): number =>
     MARGIN + (WIDTH * sum(shares.slice(0, column))) / sum(shares);
@@ -77,27 +76,26 @@ function drawRow(
     const lines = [cell]
       .flat()
       .filter(Boolean)
-      .map(
-        (text, line) =>
-          ({
-            style: line > 0 ? 'caption' : (styles[column] ?? 'body'),
-            text: text.replaceAll(/\s+/g, ' '),
-          }) as const,
-      );
-    const height = sum(lines.map(({ style, text }) => paper.measure(text, style, width)));
-    return { height, lines, width, x: edge(column) };
+      .map((text, line): [string, Style] => [
+        text.replaceAll(/\s+/g, ' '),
+        line > 0 ? 'caption' : (styles[column] ?? 'body'),
+      ]);
+    const runsOn = lines.some(([text]) => text.length > LONGEST_MEASURED);
+    const height = runsOn ? 0 : sum(lines.map((line) => paper.measure(...line, width)));
+    return { height, lines, runsOn, width, x: edge(column) };
   });
   const height = Math.max(...cells.map((cell) => cell.height));
   if (paper.needRoom(height + 2 * PADDING)) {
-    onNewPage?.();
+    await onNewPage?.();
   }
-  const top = doc.y + PADDING;
-  // A cell longer than a page goes last, so that it runs on after the others are drawn.
-  const runsOn = top + height > doc.page.maxY();
-  for (const { lines, width, x } of runsOn ? cells.sort((a, b) => a.height - b.height) : cells) {
-    doc.y = top;
-    lines.forEach(({ style, text }) => paper.write(text, style, { width, x }));
+  const { page, y } = doc;
+  // A long text goes last, so that it can run on to other pages after the rest is drawn.
+  for (const { lines, width, x } of cells.sort((a, b) => Number(a.runsOn) - Number(b.runsOn))) {
+    doc.y = y + PADDING;
+    for (const line of lines) {
+      await paper.flow(...line, { width, x });
+    }
   }
-  doc.y = (runsOn ? doc.y : top + height) + PADDING;
+  doc.y = Math.max(doc.y, doc.page === page ? y + PADDING + height : 0) + PADDING;
   doc.rect(MARGIN, doc.y, WIDTH, 0.5).fill(inks.line);
 }
