@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { defineCall } from '../call';
 import { id, instant } from '../fields';
 import { pageOf, pageQuery } from '../paging';
-import { findingsSchema, onPostSchema } from './coverage';
+import { onPostSchema } from './coverage';
 import { auditEventSchema } from './event';
+import { findingsSchema } from './findings';
 
 const ofTrail = {
   method: 'GET',

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { stamp } from '../fields';
+import { sum } from '../payments/quote';
 import { assignmentSchema } from '../staffing/assignment';
-import { counted } from '../wording';
+import { elapsed } from '../time';
+import { formatDuration } from '../wording';
 import { licenseProofSchema } from './licenseProof';
 
 const presence = z.enum(['on_post', 'away', 'awaited', 'finished', 'empty']);
@@ -56,35 +58,19 @@ export const onPostSchema = z.object({
 });
 export type OnPost = z.output<typeof onPostSchema>;
 
-export const findingsSchema = z.object({
-  title: z.string(),
-  timeZone: z.string(),
-  eventCount: z.number(),
-  lastHash: z.string(),
-  damage: z.string().nullable().describe('Where the hash chain breaks. Null while it is intact'),
-  wentOnPost: z.number().describe('How many people have been on post'),
-  licenseDoubts: z.array(z.string()).describe('Empty when all of them were licensed throughout'),
-  licenseFreeRoles: z.array(z.string()).describe('Roles that require no license'),
-});
-export type Findings = z.output<typeof findingsSchema>;
+export function isCovered({ presence }: { presence: Presence }): boolean {
+  return presence === 'on_post';
+}
 
-/** The findings in words, the same on the screen as in the report. */
-export function verdictOf(findings: Findings): {
-  text: string;
-  title: string;
-  tone: 'bad' | 'good' | 'warning';
-} {
-  const { damage, eventCount, licenseDoubts, licenseFreeRoles, wentOnPost } = findings;
-  if (damage) {
-    return { text: `${damage} Do not rely on this record.`, title: 'Record altered', tone: 'bad' };
-  }
-  const title = `Record intact · ${counted(eventCount, 'event')}`;
-  if (licenseDoubts.length > 0) {
-    return { text: licenseDoubts.join(' '), title, tone: 'warning' };
-  }
-  const licensed =
-    licenseFreeRoles.length > 0
-      ? `Every required license was held throughout. None was required for ${licenseFreeRoles.join(', ')}.`
-      : 'Everyone on post was licensed throughout.';
-  return { text: wentOnPost > 0 ? licensed : 'Nobody has been on post.', title, tone: 'good' };
+export function lengthOf(stretches: Stretch[]): number {
+  return sum(stretches.map(({ from, to }) => elapsed(from, to)));
+}
+
+/** "7 h 15 min covered · 45 min uncovered" */
+export function coverageTotals(stretches: Stretch[]): string {
+  const covered = lengthOf(stretches.filter(isCovered));
+  const totals = Object.entries({ covered, uncovered: lengthOf(stretches) - covered })
+    .filter(([, length]) => length > 0)
+    .map(([name, length]) => `${formatDuration(length)} ${name}`);
+  return totals.join(' · ') || 'The shift has not run';
 }

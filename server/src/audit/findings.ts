@@ -1,5 +1,5 @@
-import type { Findings } from '@cordon/contract/audit/coverage';
 import type { AuditEvent } from '@cordon/contract/audit/event';
+import type { Findings } from '@cordon/contract/audit/findings';
 import type { Team } from '../staffing/team';
 import type { Trail } from './readTrail';
 import type { Place, Replay } from './replay';

@@ -1,11 +1,15 @@
-import type { Presence, Stretch } from '@cordon/contract/audit/coverage';
+import type { Presence } from '@cordon/contract/audit/coverage';
 import type { Paper } from '../../pdf/Paper';
 import type { Seat } from '../coverage';
 import type { Report } from './gatherReport';
 
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { presenceNames } from '@cordon/contract/audit/coverage';
-import { sum } from '@cordon/contract/payments/quote';
+import {
+  coverageTotals,
+  isCovered,
+  lengthOf,
+  presenceNames,
+} from '@cordon/contract/audit/coverage';
 import { elapsed } from '@cordon/contract/time';
 import { formatDuration } from '@cordon/contract/wording';
 
@@ -61,17 +65,11 @@ export async function coverageSection(paper: Paper, report: Report): Promise<voi
 
 function drawSeat(paper: Paper, { job }: Report, { name, stretches }: Seat): void {
   const { doc } = paper;
-  const covered = lengthOf(stretches.filter(isCovered));
-  const uncovered = lengthOf(stretches) - covered;
-  const totals = [
-    covered > 0 && `${formatDuration(covered)} covered`,
-    uncovered > 0 && `${formatDuration(uncovered)} uncovered`,
-  ];
   const nameWidth = WIDTH * 0.6;
   doc.y += 8;
   paper.needRoom(paper.measure(name, 'strong', nameWidth) + BAR_HEIGHT + 20);
   const { y } = doc;
-  paper.write(totals.filter(Boolean).join(' · '), 'caption', { align: 'right', y: y + 1 });
+  paper.write(coverageTotals(stretches), 'caption', { align: 'right', y: y + 1 });
   paper.write(name, 'strong', { width: nameWidth, y });
 
   const top = doc.y + 3;
@@ -108,12 +106,4 @@ function drawStretch(
       .stroke(presence === 'away' ? inks.warning : inks.bad)
       .restore();
   }
-}
-
-function isCovered({ presence }: Stretch): boolean {
-  return presence === 'on_post';
-}
-
-function lengthOf(stretches: Stretch[]): number {
-  return sum(stretches.map(({ from, to }) => elapsed(from, to)));
 }

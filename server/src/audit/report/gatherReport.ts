@@ -1,5 +1,5 @@
-import type { Findings } from '@cordon/contract/audit/coverage';
 import type { AuditEvent } from '@cordon/contract/audit/event';
+import type { Findings } from '@cordon/contract/audit/findings';
 import type { Instant } from '@cordon/contract/time';
 import type { Team } from '../../staffing/team';
 import type { Seat } from '../coverage';

@@ -6,7 +6,7 @@ import type { Team } from '../../staffing/team';
 import type { Trail } from '../readTrail';
 import type { Report } from './gatherReport';
 
-import { verdictOf } from '@cordon/contract/audit/coverage';
+import { verdictOf } from '@cordon/contract/audit/findings';
 import { jobStatusNames } from '@cordon/contract/jobs/names';
 import { formatCents } from '@cordon/contract/money';
 import { formatDistance, formatInZone, formatNumber } from '@cordon/contract/wording';
