@@ -1,35 +1,26 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { Clock } from './data/clock';
-import type { Http } from './data/http';
-import type { Outbox } from './data/outbox';
-import type { Session } from './data/session';
+import type { Core } from './data/Core';
 import type { Device } from './device/Device';
 import type { LiveSocket } from './sockets/connection';
-import type { Store } from './store';
 
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { openCache } from './data/cache';
 import { createClock } from './data/clock';
+import { runFieldMode } from './data/field/runFieldMode';
 import { createHttp } from './data/http';
 import { createOutbox } from './data/outbox';
 import { createSession } from './data/session';
+import { applyEvents } from './sockets/applyEvents';
 import { keepConnected } from './sockets/connection';
 import { refreshOnEvents } from './sockets/refreshOnEvents';
+import { vibrateOnUrgent } from './sockets/vibrateOnUrgent';
 import { openStore } from './store';
 
 /** The app below its screens. It runs on, and keeps sending, whatever happens to them. */
-export interface Runtime {
-  clock: Clock;
-  device: Device;
-  http: Http;
-  outbox: Outbox;
-  queries: QueryClient;
-  session: Session;
+export interface Runtime extends Core {
   socket: LiveSocket;
   stop(): void;
-  store: Store;
 }
 
 export async function startRuntime(device: Device): Promise<Runtime> {
@@ -44,8 +35,11 @@ export async function startRuntime(device: Device): Promise<Runtime> {
   const clock = createClock(store);
   const http = createHttp(device, session, clock);
   const outbox = createOutbox(store, persistor.flush, session, http);
+  const core = { clock, device, http, outbox, queries: cache.client, session, store };
   const { socket, stop: disconnect } = keepConnected(device, store, session);
   refreshOnEvents(socket, cache.client);
+  applyEvents(socket, core);
+  vibrateOnUrgent(socket, session);
 
   outbox.flush();
   socket.on('connect', outbox.flush);
@@ -54,21 +48,13 @@ export async function startRuntime(device: Device): Promise<Runtime> {
     outbox.flush();
   });
 
-  return {
-    clock,
-    device,
-    http,
-    outbox,
-    queries: cache.client,
-    session,
-    socket,
-    stop() {
-      foreground.remove();
-      disconnect();
-      outbox.stop();
-      cache.stop();
-      persistor.pause();
-    },
-    store,
-  };
+  const stops = [
+    runFieldMode(core),
+    () => foreground.remove(),
+    disconnect,
+    outbox.stop,
+    cache.stop,
+    persistor.pause,
+  ];
+  return { ...core, socket, stop: () => stops.forEach((stop) => stop()) };
 }

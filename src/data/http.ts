@@ -55,7 +55,12 @@ export function createHttp({ photos, serverUrl }: Device, session: Session, cloc
     }
     const form = new FormData();
     axios.toFormData(body ?? {}, form);
-    await photos.attach(form, upload.field, upload.photo);
+    await photos.attach(form, upload.field, upload.photo).catch(() => {
+      throw new ApiError(
+        { code: 'unreadable_photo', message: 'This photo is no longer on the phone.' },
+        415,
+      );
+    });
     return form;
   }
 

@@ -4,11 +4,10 @@ import type { QueryKey } from '@tanstack/react-query';
 export const keys = {
   /** The member's own account, credentials and organization. */
   account: (...rest: unknown[]): QueryKey => ['account', ...rest],
-  /** Kept current by the socket's own messages. */
-  chat: (...rest: unknown[]): QueryKey => ['chat', ...rest],
+
   /** Anything about one job. */
   job: (jobId: string, ...rest: unknown[]): QueryKey => ['job', jobId, ...rest],
-  /** Positions and alerts, kept current by the socket's own messages. */
+  /** Alerts and messages, kept current by the socket's own messages. */
   live: (...rest: unknown[]): QueryKey => ['live', ...rest],
   /** Read when asked for, and changed by no event. */
   lookup: (...rest: unknown[]): QueryKey => ['lookup', ...rest],

@@ -5,7 +5,7 @@ import type { Session } from './session';
 
 import { SECOND } from '@cordon/contract/time';
 
-import { itemQueued, itemRefused, itemRemoved } from '@/store/outbox';
+import { itemQueued, itemRefused, itemRemoved, ownItems } from '@/store/outbox';
 
 import { isFinal, messageOf } from './ApiError';
 
@@ -33,10 +33,7 @@ export function createOutbox(
   const listeners = new Set<DeliveryListener>();
   const busyLanes = new Set<string>();
 
-  const waiting = (): OutboxItem[] =>
-    store
-      .getState()
-      .outbox.items.filter(({ authorId, refusal }) => authorId === session.memberId() && !refusal);
+  const waiting = (): OutboxItem[] => ownItems(store.getState()).filter(({ refusal }) => !refusal);
 
   /** Resolves to whether the item was settled, one way or the other. */
   async function send(item: OutboxItem): Promise<boolean> {

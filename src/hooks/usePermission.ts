@@ -1,8 +1,9 @@
 import type { PermissionKind, PermissionState } from '@/device/permissions';
 
-import { keys } from '@/data/keys';
+import { useQuery } from '@tanstack/react-query';
 
-import { useRead } from './useRead';
+import { permissionQuery } from '@/data/queries';
+
 import { useRuntime } from './useRuntime';
 
 export interface Permission {
@@ -14,14 +15,14 @@ export interface Permission {
 
 export function usePermission(kind: PermissionKind): Permission {
   const { device, queries } = useRuntime();
-  const key = keys.lookup('permission', kind);
-  const { data: state } = useRead(key, () => device.permissions.check(kind));
+  const query = permissionQuery(device.permissions, kind);
+  const { data: state } = useQuery(query);
   return {
     async ask() {
       if (state === 'blocked') {
         await device.permissions.openSettings();
       } else {
-        queries.setQueryData(key, await device.permissions.request(kind));
+        queries.setQueryData(query.queryKey, await device.permissions.request(kind));
       }
     },
     state,

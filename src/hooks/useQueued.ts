@@ -2,17 +2,17 @@ import type { OutboxItem } from '@/store/outbox';
 
 import { shallowEqual } from 'react-redux';
 
+import { ownItems } from '@/store/outbox';
+
 import { useStored } from './useRuntime';
 
 /** The signed-in member's own unsent or refused items of some kinds, oldest first. */
 export function useQueued(kinds: OutboxItem['kind'][], subjectId?: string): OutboxItem[] {
   return useStored(
-    ({ account, outbox }) =>
-      outbox.items.filter(
+    (state) =>
+      ownItems(state).filter(
         (item) =>
-          item.authorId === account.current?.member?.id &&
-          kinds.includes(item.kind) &&
-          (subjectId === undefined || item.subjectId === subjectId),
+          kinds.includes(item.kind) && (subjectId === undefined || item.subjectId === subjectId),
       ),
     shallowEqual,
   );

@@ -7,13 +7,11 @@ import type {
 } from '@tanstack/react-query';
 import type { Http } from '@/data/http';
 
-import { DAY } from '@cordon/contract/time';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useRuntime } from './useRuntime';
+import { KEPT_OFFLINE } from '@/data/queries';
 
-// A timer cannot wait much longer than this.
-const KEPT_OFFLINE = 24 * DAY;
+import { useRuntime } from './useRuntime';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -37,7 +35,7 @@ export function useRead<Value>(
   return useQuery<Value>({
     ...options,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
-    ...(offline && { gcTime: KEPT_OFFLINE, meta: { offline } }),
+    ...(offline && KEPT_OFFLINE),
     queryFn: () => read(http),
     queryKey,
   });
@@ -52,7 +50,7 @@ export function usePagedRead<Item>(
   const { http } = useRuntime();
   return useInfiniteQuery({
     ...options,
-    ...(offline && { gcTime: KEPT_OFFLINE, meta: { offline } }),
+    ...(offline && KEPT_OFFLINE),
     queryKey,
     queryFn: ({ pageParam }) => read(http, pageParam || undefined),
     initialPageParam: '',

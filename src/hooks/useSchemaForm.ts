@@ -46,10 +46,10 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
     let last = draft;
     return subscribe({
       callback({ values }) {
-        const json = JSON.stringify(values);
-        if (json !== last) {
-          last = json;
-          store.dispatch(draftChanged({ json, name: draftName }));
+        const content = JSON.stringify(values);
+        if (content !== last) {
+          last = content;
+          store.dispatch(draftChanged({ content, name: draftName }));
         }
       },
       formState: { values: true },

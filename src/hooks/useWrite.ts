@@ -3,6 +3,8 @@ import type { Http } from '@/data/http';
 
 import { useMutation } from '@tanstack/react-query';
 
+import { keys } from '@/data/keys';
+
 import { flashDone, flashFailure } from './flash';
 import { useRuntime } from './useRuntime';
 
@@ -16,6 +18,21 @@ interface WriteOptions {
 }
 
 export type Write<Result, Input = void> = UseMutationResult<Result, Error, Input>;
+
+/** The mutation that a service function becomes. */
+export type WriteOf<Service extends (http: Http, input: never) => unknown> = Write<
+  Awaited<ReturnType<Service>>,
+  Parameters<Service>[1]
+>;
+
+/** For a change to one job, which also moves the lists that it is in. */
+export function useJobWrite<Result, Input = void>(
+  jobId: string,
+  write: (http: Http, input: Input) => Promise<Result>,
+  options?: WriteOptions,
+): Write<Result, Input> {
+  return useWrite(write, { ...options, refresh: [keys.job(jobId), keys.work()] });
+}
 
 export function useWrite<Result, Input = void>(
   write: (http: Http, input: Input) => Promise<Result>,

@@ -8,15 +8,19 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { accountSlice } from './account';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { fieldModeSlice } from './fieldMode';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
+import { whereaboutsSlice } from './whereabouts';
 
 const reducers = {
   account: accountSlice.reducer,
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
+  fieldMode: fieldModeSlice.reducer,
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
+  whereabouts: whereaboutsSlice.reducer,
 };
 
 export type State = StateFromReducersMapObject<typeof reducers>;
@@ -29,7 +33,7 @@ export function openStore(storage: Storage): Promise<{ persistor: Persistor; sto
   const store = configureStore({
     middleware: (defaults) => defaults({ serializableCheck: false }),
     reducer: persistReducer(
-      { ...saving, blacklist: ['connection', 'outbox'], key: 'app' },
+      { ...saving, blacklist: ['connection', 'outbox', 'whereabouts'], key: 'app' },
       combineReducers({
         ...reducers,
         outbox: persistReducer({ ...saving, key: 'outbox' }, reducers.outbox),

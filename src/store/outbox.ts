@@ -1,6 +1,7 @@
 import type { Instant } from '@cordon/contract/time';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import type { Request } from '@/data/request';
+import type { Account } from './account';
 
 import { createSlice } from '@reduxjs/toolkit';
 
@@ -35,5 +36,15 @@ export const outboxSlice = createSlice({
     }),
   },
 });
+
+/** The signed-in member's items. Anyone else's wait, unseen and unsent, for their author. */
+export function ownItems(state: {
+  account: { current: Account | null };
+  outbox: typeof initialState;
+}): OutboxItem[] {
+  return state.outbox.items.filter(
+    ({ authorId }) => authorId === state.account.current?.member?.id,
+  );
+}
 
 export const { itemQueued, itemRefused, itemRemoved } = outboxSlice.actions;
