@@ -16,6 +16,7 @@ import { useMe } from '@/hooks/signIn';
 import { MemberContext } from '@/hooks/useMember';
 import { useStored } from '@/hooks/useRuntime';
 
+import { Arrivals } from './Arrivals';
 import { containCrash } from './containCrash';
 import { screensFor } from './screensFor';
 
@@ -57,6 +58,7 @@ function Screens(): ReactElement {
       >
         <OfflineBanner />
         {member && <AlertBanners />}
+        {member && <Arrivals />}
         <View style={styles.fill}>
           <BottomSheetModalProvider>
             <Stack.Navigator screenLayout={containCrash} screenOptions={{ headerShown: false }}>

@@ -4,6 +4,8 @@ import type { TabName } from './routes';
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useChats } from '@/hooks/chat';
+import { groupOffers, useOffers } from '@/hooks/marketplace';
 import { useMember } from '@/hooks/useMember';
 import { ChatsScreen } from '@/screens/Chats';
 import { ContractorTodayScreen } from '@/screens/ContractorToday';
@@ -40,6 +42,10 @@ const TABS: Record<MemberRole, Partial<Record<TabName, ComponentType>>> = {
 
 export function Tabs(): ReactElement {
   const { role } = useMember();
+  const waiting: Record<string, number | undefined> = {
+    Chat: useChats().data?.filter(({ unread }) => unread > 0).length,
+    Offers: groupOffers(useOffers().data ?? []).length,
+  };
   return (
     <Tab.Navigator
       screenLayout={containCrash}
@@ -47,7 +53,12 @@ export function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       {Object.entries(TABS[role]).map(([name, component]) => (
-        <Tab.Screen component={component} key={name} name={name} />
+        <Tab.Screen
+          component={component}
+          key={name}
+          name={name}
+          options={{ tabBarBadge: waiting[name] }}
+        />
       ))}
     </Tab.Navigator>
   );

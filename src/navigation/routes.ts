@@ -1,4 +1,5 @@
 import type { LicenseType } from '@cordon/contract/credentials/licenses';
+import type { Incident } from '@cordon/contract/incidents/calls';
 import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -16,8 +17,7 @@ export type Routes = {
   CancelJob: OfJob;
   CompleteJob: OfJob;
   Console: OfJob;
-  /** A chat by its id, a deployment's chat, or the direct chat with a member. */
-  Conversation: { chatId: string } | OfJob | OfMember;
+  Conversation: { chatId: string };
   /** `fromId` starts from an earlier credential, to renew it or send it again. */
   CredentialEditor: { fromId?: string; type?: LicenseType } | undefined;
   Credentials: undefined;
@@ -26,9 +26,9 @@ export type Routes = {
   ExtendJob: OfJob;
   FieldMode: OfJob;
   FundJob: OfJob;
-  History: undefined;
+  History: OfJob | undefined;
   Incident: { incidentId: string };
-  IncidentEditor: { amendsId?: string } & OfJob;
+  IncidentEditor: { amends?: Pick<Incident, 'id' | 'kind'> } & OfJob;
   Incidents: OfJob;
   Invite: undefined;
   JobDetail: OfJob;
@@ -42,7 +42,7 @@ export type Routes = {
   Payments: undefined;
   Pending: undefined;
   PickMember: { kind: Assignment['kind']; roleId: string } & OfJob;
-  PostDetail: undefined;
+
   /** `editId` changes that job, and `copyId` starts a new one from it. */
   PostJob: { copyId?: string; editId?: string } | undefined;
   ProfileEditor: undefined;

@@ -33,7 +33,6 @@ import { OrganizationScreen } from '@/screens/Organization';
 import { PaymentsScreen } from '@/screens/Payments';
 import { PendingScreen } from '@/screens/Pending';
 import { PickMemberScreen } from '@/screens/PickMember';
-import { PostDetailScreen } from '@/screens/PostDetail';
 import { PostJobScreen } from '@/screens/PostJob';
 import { ProfileEditorScreen } from '@/screens/ProfileEditor';
 import { ReceiptScreen } from '@/screens/Receipt';
@@ -90,7 +89,7 @@ const byRole: Record<MemberRole, Screens> = {
     PickMember: PickMemberScreen,
     SendOffer: SendOfferScreen,
     TrustedContractors: TrustedContractorsScreen,
-    PostDetail: PostDetailScreen,
+
     Roster: RosterScreen,
     OfferShifts: OfferShiftsScreen,
     BriefingEditor: BriefingEditorScreen,
@@ -117,7 +116,7 @@ export function screensFor(account: Account | null): Screens {
     case 'pending_review':
       return { Pending: PendingScreen, ...ownAccount };
     case 'suspended':
-      return { Suspended: SuspendedScreen, DeleteAccount: DeleteAccountScreen };
+      return { Suspended: SuspendedScreen };
     default:
       return { Onboarding: OnboardingScreen, DeleteAccount: DeleteAccountScreen };
   }

@@ -11,6 +11,7 @@ export * from './IconDisc';
 export * from './Input';
 export * from './Pill';
 export * from './Ring';
+export * from './Ripple';
 export * from './Row';
 export * from './Skeleton';
 export * from './Text';

@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-type Variant = 'danger' | 'dashed' | 'link' | 'outline' | 'primary';
+type Variant = 'danger' | 'dashed' | 'link' | 'onDuress' | 'outline' | 'primary';
 
 interface Props {
   busy?: boolean;
@@ -69,6 +69,7 @@ function lookOf({ colors, tint }: Theme, variant: 'spent' | Variant): [Tone, Vie
       { borderColor: colors.link, borderRadius: radius.field, borderStyle: 'dashed' },
     ],
     link: ['link', {}],
+    onDuress: ['duress', { backgroundColor: colors.onFill }],
     outline: ['text', { borderColor: colors.line }],
     primary: ['onFill', { backgroundColor: colors.button }],
     spent: ['quiet', { backgroundColor: colors.line }],

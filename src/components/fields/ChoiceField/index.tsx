@@ -5,7 +5,7 @@ import type { FieldProps } from '../FieldProps';
 import { useController } from 'react-hook-form';
 
 import { Row } from '@/components/atoms';
-import { Chip, Field } from '@/components/molecules';
+import { Chip, Field, toggled } from '@/components/molecules';
 
 interface Props<Typed extends FieldValues, Parsed> extends FieldProps<Typed, Parsed> {
   /** Each value with its label, in order. */
@@ -27,10 +27,7 @@ export function ChoiceField<Typed extends FieldValues, Parsed>({
   const chosen: string[] = [field.value].flat();
 
   function choose(value: string): void {
-    const toggled = chosen.includes(value)
-      ? chosen.filter((other) => other !== value)
-      : [...chosen, value];
-    field.onChange(several ? toggled : value);
+    field.onChange(several ? toggled(chosen, value) : value);
     onChosen?.(value);
   }
 

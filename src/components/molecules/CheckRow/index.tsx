@@ -37,3 +37,7 @@ export function CheckRow({
     </Touchable>
   );
 }
+
+export function toggled(chosen: string[], value: string): string[] {
+  return chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
+}

@@ -9,7 +9,7 @@ import { Row, Text, Touchable } from '@/components/atoms';
 interface Props<Value extends string> {
   /** Each value with its label, in order. */
   labels: Record<Value, string>;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   value: Value;
 }
 

@@ -15,6 +15,8 @@ export interface FrameProps {
   action?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
+  /** The screen shows the duress button itself. */
+  hasOwnAlarm?: boolean;
   title: string;
 }
 
@@ -23,6 +25,7 @@ export function Frame({
   action,
   children,
   footer,
+  hasOwnAlarm,
   title,
 }: { children: ReactNode } & FrameProps): ReactElement {
   const { colors } = useTheme();
@@ -39,7 +42,7 @@ export function Frame({
       <TitleBar action={action} onBack={isPushed ? navigation.goBack : undefined} title={title} />
       <View style={styles.fill}>
         {children}
-        <FloatingAlarm />
+        {!hasOwnAlarm && <FloatingAlarm />}
       </View>
       {footer ? (
         <>

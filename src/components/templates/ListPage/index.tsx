@@ -17,7 +17,7 @@ interface Props<Item> extends FrameProps {
   empty: ReactElement;
   /** Scrolls with the list, and stays while it loads. */
   header?: ReactNode;
-  query: PagedRead<Item>;
+  query: { data: Item[] | undefined } & Omit<PagedRead<unknown>, 'data'>;
   renderItem(item: Item, index: number): ReactElement;
   /** No space between items, for rows that join into one card. */
   seamless?: boolean;

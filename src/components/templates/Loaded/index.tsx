@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Read } from '@/hooks/useRead';
 
+import { isFinal } from '@/data/ApiError';
+
 import { Page } from '../Page';
 import { Awaiting } from '../ReadStates';
 
@@ -12,7 +14,7 @@ interface Props<Value> {
 }
 
 export function Loaded<Value>({ children, query, title }: Props<Value>): ReactElement {
-  return query.data === undefined ? (
+  return query.data === undefined || isFinal(query.error) ? (
     <Page title={title}>
       <Awaiting query={query} />
     </Page>

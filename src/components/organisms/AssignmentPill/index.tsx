@@ -1,0 +1,68 @@
+import type { Assignment, EndReason } from '@cordon/contract/staffing/assignment';
+import type { ReactElement } from 'react';
+
+import { holdsPlace, positionName } from '@cordon/contract/staffing/assignment';
+import { elapsed, HOUR, MINUTE } from '@cordon/contract/time';
+import { formatDuration } from '@cordon/contract/wording';
+
+import { Pill } from '@/components/atoms';
+import { useNow } from '@/hooks/useNow';
+
+const ENDINGS: Record<EndReason, string> = {
+  checked_out: 'Checked out',
+  ineligible: 'Not licensed',
+  job_cancelled: 'Cancelled',
+  job_completed: 'Finished',
+  left_early: 'Left early',
+  no_show: 'No-show',
+  released: 'Released',
+  replaced: 'Replaced',
+  shift_ended: 'Shift ended',
+  suspended: 'Unavailable',
+  terms_changed: 'Offer closed',
+  timed_out: 'Offer expired',
+  withdrew: 'Withdrew',
+};
+
+interface Props {
+  assignment: Assignment;
+}
+
+export function AssignmentPill({
+  assignment: { endReason, offerExpiresAt, status },
+}: Props): ReactElement {
+  const now = useNow(MINUTE);
+  switch (status) {
+    case 'accepted':
+      return <Pill label="Accepted" tone="good" />;
+    case 'activated_backup':
+      return <Pill label="Backup activated" tone="link" />;
+    case 'offered':
+      return <Pill label={`${formatBriefly(elapsed(now, offerExpiresAt))} left`} />;
+    case 'on_duty':
+      return <Pill label="On duty" tone="good" />;
+    default:
+      return (
+        <Pill
+          label={endReason ? ENDINGS[endReason] : 'Declined'}
+          tone={status === 'unavailable' ? 'bad' : 'quiet'}
+        />
+      );
+  }
+}
+
+/** Drops the minutes once there are many hours. */
+export function formatBriefly(milliseconds: number): string {
+  return formatDuration(
+    milliseconds > 3 * HOUR ? Math.round(milliseconds / HOUR) * HOUR : milliseconds,
+  );
+}
+
+/** Their position and, from the ready check until check-in, whether they have answered it. */
+export function standingOf(assignment: Assignment): string {
+  const { checkedInAt, readyAskedAt, readyAt } = assignment;
+  const asked = readyAskedAt && !checkedInAt && holdsPlace(assignment);
+  return [positionName(assignment), asked && (readyAt ? 'ready' : 'has not said ready')]
+    .filter(Boolean)
+    .join(' · ');
+}

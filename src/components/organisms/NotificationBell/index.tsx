@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+
+import { IconButton } from '@/components/atoms';
+import { useUnreadCount } from '@/hooks/notifications';
+
+export function NotificationBell(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <IconButton
+      count={useUnreadCount()}
+      icon={Bell}
+      label="Notifications"
+      onPress={() => navigate('Notifications')}
+    />
+  );
+}
