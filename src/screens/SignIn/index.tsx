@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/assets/theme';
 import { Button, Column, Emblem, Text } from '@/components/atoms';
 import { TextField } from '@/components/fields';
-import { Banner, Fact } from '@/components/molecules';
+import { Fact, Problem } from '@/components/molecules';
 import { useRequestCode } from '@/hooks/signIn';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -47,7 +47,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onSubmitEditing={submit}
           placeholder="name@example.com"
         />
-        {errors.root?.message ? <Banner title={errors.root.message} tone="bad" /> : null}
+        <Problem message={errors.root?.message} />
         <Button busy={isSubmitting} label="Send code" onPress={submit} />
       </Column>
       <Column>
