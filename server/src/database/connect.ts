@@ -29,6 +29,7 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 export function connect(
   { databaseUrl, log }: Pick<Parts, 'databaseUrl' | 'log'>,
   size: number,
+  options: pg.PoolConfig = {},
 ): { db: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -39,6 +40,7 @@ export function connect(
     min: 1,
     options: SESSION.map((setting) => `-c ${setting}`).join(' '),
     types,
+    ...options,
   });
   // Without both listeners, a cut connection ends the process.
   const report = (error: Error): void => log.warn({ err: error }, 'database connection lost');

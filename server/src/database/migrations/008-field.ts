@@ -11,7 +11,7 @@ create table pings (
   believable boolean not null
 );
 create index on pings (member_id, job_id, at);
-create index on pings using brin (at);
+create index on pings (at);
 
 create table alerts (
   id uuid primary key,
