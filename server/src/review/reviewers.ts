@@ -12,7 +12,7 @@ const SIGN_IN_LIFE = 12 * HOUR;
 /** For an address that is already a reviewer's, this sets the name. */
 export function createReviewer(
   db: Database,
-  { email, name }: Omit<Reviewer, 'id'>,
+  { email, name }: Pick<Reviewer, 'email' | 'name'>,
 ): Promise<Reviewer> {
   return db
     .insertInto('reviewers')
