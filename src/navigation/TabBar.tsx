@@ -68,13 +68,7 @@ export function TabBar({
               <Icon icon={ICONS[name as TabName]} size={24} tone={tone} />
               <Count value={count} />
             </View>
-            <Text
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={styles.name}
-              tone={tone}
-              variant="label"
-            >
+            <Text maxScale={1} numberOfLines={1} style={styles.name} tone={tone} variant="label">
               {name}
             </Text>
           </Touchable>

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { skillKey } from '@cordon/contract/fields';
 import { DAY, plus } from '@cordon/contract/time';
 import { DateTime } from 'luxon';
-import { vi } from 'vitest';
 
 import { hashSecret, newToken } from '../../server/src/accounts/sessions';
 import { clientOf } from './client';
@@ -12,11 +11,8 @@ const ZONE = 'America/Los_Angeles';
 
 /** Runs `ask`, and resolves to the sign-in code that it caused to be mailed. */
 export async function codeMailedTo(cordon, email, ask) {
-  const codes = () => cordon.mail.inbox(email).filter(({ subject }) => subject.includes('code'));
-  const before = codes().length;
-  await ask();
-  await vi.waitUntil(() => codes().length > before, { interval: 20, timeout: 20_000 });
-  return /\d{6}/.exec(codes()[0].text)[0];
+  const [code] = await Promise.all([cordon.mail.nextCode(email), ask()]);
+  return code;
 }
 
 /** Signs in as people do, with a code sent over SMTP. */

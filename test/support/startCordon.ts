@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { plus } from '@cordon/contract/time';
-import { afterAll, beforeAll, inject, vi } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 
 import { fakeProcessor } from '../../dev/processor/fakeProcessor';
 import { allowBrowser } from '../../dev/server/allowBrowser';
 import { createDatabase, dropDatabase } from '../../dev/server/databases';
 import { startMailCatcher } from '../../dev/server/mailCatcher';
+import { untilQueueIsIdle } from '../../dev/server/untilQueueIsIdle';
 import { createLog } from '../../server/src/log';
 import { smtpMailer } from '../../server/src/notifications/smtpMailer';
 import { assembleServer } from '../../server/src/start';
@@ -42,16 +43,7 @@ export async function startCordon({ parts = {}, ...clockOptions } = {}) {
     context: server.context,
     db: server.context.db,
     /** Waits until the queued mail, pushes and payouts have each been tried. */
-    drain: () =>
-      vi.waitUntil(
-        async () => {
-          const due = await server.context.pool.query(
-            'select from graphile_worker.jobs where attempts = 0 and run_at <= now() or locked_at is not null',
-          );
-          return due.rowCount === 0;
-        },
-        { interval: 20, timeout: 30_000 },
-      ),
+    drain: () => untilQueueIsIdle(server.context.pool),
     mail,
     moveTo,
     processor,

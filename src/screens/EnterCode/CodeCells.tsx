@@ -33,7 +33,7 @@ export function CodeCells({ onChange, value }: Props): ReactElement {
           key={index}
           style={[inputBox(colors), styles.cell, isFocused && { borderColor: colors.link }]}
         >
-          <Text maxFontSizeMultiplier={1.4} variant="figure">
+          <Text maxScale={1.4} variant="figure">
             {symbol}
           </Text>
         </View>

@@ -24,11 +24,7 @@ export function Avatar({ name, ring, size = 40 }: Props): ReactElement {
   };
   return (
     <View aria-hidden style={[styles.avatar, look]}>
-      <Text
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
-        variant="figure"
-      >
+      <Text maxScale={1} style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }} variant="figure">
         {initialsOf(name)}
       </Text>
     </View>

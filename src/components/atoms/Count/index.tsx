@@ -16,7 +16,7 @@ export function Count({ value }: Props): null | ReactElement {
   const { colors } = useTheme();
   return value > 0 ? (
     <View aria-hidden style={[styles.count, { backgroundColor: colors.button }]}>
-      <Text allowFontScaling={false} numberOfLines={1} tone="onFill" variant="label">
+      <Text maxScale={1} numberOfLines={1} tone="onFill" variant="label">
         {value > 9 ? '9+' : value}
       </Text>
     </View>

@@ -11,6 +11,8 @@ interface Props extends TextProps {
   centered?: boolean;
   /** Takes the rest of its row. */
   grow?: boolean;
+  /** How far the system's text size may enlarge it, for text inside a shape of fixed size. */
+  maxScale?: number;
   tone?: Tone;
   variant?: keyof typeof typography;
 }
@@ -28,6 +30,7 @@ export function Text({
   return (
     <PlainText
       {...rest}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
         typography[variant],
@@ -36,6 +39,7 @@ export function Text({
         grow && styles.grow,
         style,
       ]}
+      testID={maxScale ? `max-scale-${maxScale}` : undefined}
     />
   );
 }

@@ -34,7 +34,7 @@ export function CredentialsCard(): null | ReactElement {
           fraction={sound.length / Math.max(1, current.length)}
           tone={sound.length === current.length ? 'good' : 'warning'}
         >
-          <Text allowFontScaling={false} variant="strong">
+          <Text maxScale={1} variant="strong">
             {sound.length}/{current.length}
           </Text>
         </Ring>

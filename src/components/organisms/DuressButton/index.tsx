@@ -90,10 +90,10 @@ export function DuressButton({ compact, jobId }: Props): ReactElement {
         <Icon icon={Siren} size={28} tone="onFill" />
         {!compact && (
           <>
-            <Text allowFontScaling={false} tone="onFill" variant="title">
+            <Text maxScale={1} tone="onFill" variant="title">
               DURESS
             </Text>
-            <Text allowFontScaling={false} tone="onFill" variant="label">
+            <Text maxScale={1} tone="onFill" variant="label">
               {holding ? 'Hold on' : 'Hold 2 s'}
             </Text>
           </>

@@ -26,7 +26,7 @@ export function Countdown({ offer: { createdAt, offerExpiresAt } }: Props): Reac
         size={72}
         tone={left > URGENT ? 'link' : 'bad'}
       >
-        <Text allowFontScaling={false} variant={left > URGENT ? 'strong' : 'label'}>
+        <Text maxScale={1} variant={left > URGENT ? 'strong' : 'label'}>
           {left > URGENT ? formatBriefly(left) : Duration.fromMillis(left).toFormat('h:mm:ss')}
         </Text>
       </Ring>

@@ -48,7 +48,7 @@ export function MemberMarker({ alert, jobId, memberId, name }: Props): null | Re
         <Avatar name={name} ring={alert ? 'duress' : signal} size={SIZE} />
         {note && (
           <Text
-            allowFontScaling={false}
+            maxScale={1}
             numberOfLines={1}
             style={[styles.note, { backgroundColor: alert ? colors.duress : colors.card }]}
             tone={alert ? 'onFill' : signal}
@@ -69,7 +69,7 @@ export function OwnMarker(): null | ReactElement {
   return fix ? (
     <Marker geo={fix} label="You" own raised>
       <View style={[styles.own, { backgroundColor: colors.button, borderColor: colors.onFill }]}>
-        <Text allowFontScaling={false} tone="onFill" variant="label">
+        <Text maxScale={1} tone="onFill" variant="label">
           You
         </Text>
       </View>

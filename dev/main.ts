@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { createServer, mergeConfig } from 'vite';
+
+import { addressOf, LOOPBACK, ports } from './addresses';
+import { viteConfig } from './browser/viteConfig';
+import { ensureDatabase } from './server/ensureDatabase';
+
+const problem = await ensureDatabase();
+if (problem) {
+  console.error(problem);
+  process.exit(1);
+}
+
+const app = await createServer(
+  mergeConfig(viteConfig('development'), {
+    plugins: [
+      {
+        name: 'server-address',
+        transformIndexHtml: () => [
+          { children: `cordonServerUrl = '${addressOf('api')}';`, tag: 'script' },
+        ],
+      },
+    ],
+    server: {
+      host: LOOPBACK,
+      port: ports.app,
+      strictPort: true,
+      warmup: { clientFiles: ['./main.tsx'] },
+    },
+  }),
+);
+await app.listen();
+
+// A process of its own, so that a change to the server restarts it and leaves the app as it is.
+const server = spawn('tsx', ['watch', '--clear-screen=false', 'dev/server/main.ts'], {
+  stdio: ['ignore', 'inherit', 'inherit'],
+});
+server.on('exit', () => void app.close().finally(() => process.exit()));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => server.kill('SIGTERM'));
+}
