@@ -32,9 +32,13 @@ const app = await createServer(
 await app.listen();
 
 // A process of its own, so that a change to the server restarts it and leaves the app as it is.
-const server = spawn('tsx', ['watch', '--clear-screen=false', 'dev/server/main.ts'], {
-  stdio: ['ignore', 'inherit', 'inherit'],
-});
+const server = spawn(
+  'tsx',
+  ['watch', '--clear-screen=false', '--tsconfig=dev/tsconfig.json', 'dev/server/main.ts'],
+  {
+    stdio: ['ignore', 'inherit', 'inherit'],
+  },
+);
 server.on('exit', () => void app.close().finally(() => process.exit()));
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => server.kill('SIGTERM'));

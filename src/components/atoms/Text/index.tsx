@@ -20,6 +20,7 @@ interface Props extends TextProps {
 export function Text({
   centered,
   grow,
+  maxScale,
   style,
   tone,
   variant = 'body',
