@@ -38,7 +38,8 @@ export function expiringCredentials<Held extends License & Named>(
 
 export function renews(newer: License & Named, older: License & Named): boolean {
   return (
-    credentialName(newer) === credentialName(older) &&
+    newer.type === older.type &&
+    newer.otherLabel?.toLowerCase() === older.otherLabel?.toLowerCase() &&
     (older.jurisdiction === null || newer.jurisdiction === older.jurisdiction) &&
     newer.lapsesAt > older.lapsesAt
   );

@@ -158,10 +158,11 @@ describe('the nightly check', () => {
     const lapsing = await contractor(cordon, { licenses });
     const renewed = await contractor(cordon, { licenses });
     await giveLicense(cordon, renewed.id, 'armed');
+    await giveLicense(cordon, lapsing.id, { otherLabel: 'Armed', type: 'other' });
 
     await cordon.advance(60 * DAY);
 
-    expect(await statusesOf(lapsing)).toEqual(['expired']);
+    expect(await statusesOf(lapsing)).toEqual(['verified', 'expired']);
     expect(await statusesOf(renewed)).toEqual(['verified', 'expired']);
     expect([await mailsAbout('expir', lapsing), await mailsAbout('expir', renewed)]).toEqual([
       1, 0,

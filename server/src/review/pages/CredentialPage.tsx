@@ -38,6 +38,7 @@ export function CredentialPage(file: CredentialFile): ReactElement {
         <Facts
           of={{
             Name: <MemberLink to={holder} />,
+            Type: credential.otherLabel && 'Other, named in their own words',
             Number: <span className="figure">{credential.number}</span>,
             'Issued by': credential.authority,
             'Issued in': credential.jurisdiction ?? 'Not given',

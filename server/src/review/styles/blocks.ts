@@ -12,6 +12,7 @@ export const blocks = `
 }
 .disc { display: grid; place-items: center; flex: none; width: 40px; height: 40px; border-radius: 50%; }
 .banner { display: flex; gap: 12px; padding: 12px 16px; border-radius: 12px; }
+.banner ul { max-height: 8.5rem; overflow-y: auto; }
 .banner li { margin-top: 4px; color: var(--text); }
 
 dl { display: grid; gap: 10px; }
@@ -32,12 +33,14 @@ blockquote {
 .lines small { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .trailing { display: flex; flex-wrap: wrap; justify-content: end; gap: 4px 8px; max-width: 36%; }
 
-.history li { position: relative; display: grid; margin-left: 5px; padding-left: 20px; }
-.history li:not(:last-child) { padding-bottom: 16px; box-shadow: -1px 6px var(--line); clip-path: inset(0 0 0 -8px); }
-.history li + li::after { content: ''; position: absolute; left: -1px; height: 5px; border-left: 1px solid var(--line); }
+.history { display: grid; gap: 16px; }
+.history li { position: relative; display: grid; padding-left: 24px; }
 .history li::before {
-  content: ''; position: absolute; top: 5px; left: -6px; width: 11px; height: 11px;
+  content: ''; position: absolute; top: 5px; width: 11px; height: 11px; left: 0;
   border-radius: 50%; background: var(--accent);
+}
+.history li:not(:last-child)::after {
+  content: ''; position: absolute; inset: 16px auto -21px 5px; border-left: 1px solid var(--line);
 }
 
 .stage {
