@@ -15,7 +15,13 @@ const numbers = new Intl.NumberFormat(LOCALE);
 
 /** `pattern` takes Luxon's tokens. */
 export function formatInZone(instant: Instant, zone: string, pattern: string): string {
-  return DateTime.fromISO(instant, { locale: LOCALE, zone }).toFormat(pattern);
+  const time = DateTime.fromISO(instant, { locale: LOCALE, zone });
+  // Hermes on iOS cuts a zone's name at its punctuation, which would show "GMT+1" as "GMT".
+  return time.toFormat(
+    pattern.replace('ZZZZ', (token) =>
+      time.offset !== 0 && time.offsetNameShort?.startsWith('GMT') ? "'GMT'Z" : token,
+    ),
+  );
 }
 
 /** "Fri, Jan 8, 9:00 PM PST" */
@@ -63,7 +69,7 @@ export function formatWait(milliseconds: number): string {
     : counted(Math.floor(milliseconds / DAY), 'day');
 }
 
-export function formatNumber(value: bigint | number): string {
+export function formatNumber(value: number): string {
   return numbers.format(value);
 }
 
