@@ -38,7 +38,7 @@ export async function sendMessage(
   if (repeat) {
     return found(repeat.authorId === author.id && repeat.chatId === chatId && repeat);
   }
-  await requireUnblocked(change, chat);
+  await requireOpen(change, chat);
 
   const seq = chat.lastSeq + 1;
   const photoId = photo && (await storePhoto(change, author.id, photo));
@@ -58,12 +58,18 @@ export async function sendMessage(
   return message;
 }
 
-async function requireUnblocked({ db }: Change, chat: ChatRow): Promise<void> {
-  const blocks = db
+/** A direct chat is closed while either member blocks it, is suspended or has left. */
+async function requireOpen({ db }: Change, { firstId, id, secondId }: ChatRow): Promise<void> {
+  const blockers = db
     .selectFrom('chatMembers')
     .select('memberId')
-    .where((where) => where.and({ blocking: true, chatId: chat.id }));
-  if (chat.orgId === null && (await blocks.executeTakeFirst())) {
+    .where((where) => where.and({ blocking: true, chatId: id }));
+  const closers = db
+    .selectFrom('members')
+    .select('id')
+    .where('id', 'in', [firstId, secondId])
+    .where((where) => where('status', '<>', 'active').or('id', 'in', blockers));
+  if (firstId !== null && (await closers.executeTakeFirst())) {
     throw new Refusal('chat_blocked');
   }
 }

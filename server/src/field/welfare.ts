@@ -10,7 +10,7 @@ import { latest, MINUTE, plus } from '@cordon/contract/time';
 
 import { raiseMissedCheck } from '../duress/raiseMissedCheck';
 import { notify } from '../notifications/notify';
-import { Refusal } from '../Refusal';
+import { found, Refusal } from '../Refusal';
 import { moveAssignment } from '../staffing/moveAssignment';
 import { teamSweep } from '../staffing/teamSweep';
 import { readTap } from './taps';
@@ -35,10 +35,10 @@ export async function confirmWelfare(
     throw new Refusal('not_on_duty', 'No welfare check is running for you on this job.');
   }
   const { countsAt, payload } = readTap(tap, team.job, place.checkedInAt, change.now);
-  const next = nextWelfareCheck(team.job, countsAt, change.now);
-  const isNews = place.status === 'on_duty' && (next.welfareDueAt ?? '') > place.welfareDueAt;
-  return isNews
-    ? moveAssignment(change, team, place, next, {
+  // An old tap that is sent again must not put off an alert.
+  const lastHeardAt = plus(place.welfareDueAt, -found(team.job.welfareCheckMinutes) * MINUTE);
+  return place.status === 'on_duty' && countsAt > lastHeardAt
+    ? moveAssignment(change, team, place, nextWelfareCheck(team.job, countsAt, change.now), {
         payload,
         summary: `${place.memberName} is OK`,
         type: 'field.welfare_ok',
