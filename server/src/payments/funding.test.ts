@@ -3,6 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 import { connectPayments, coveredJob, role, staffedJob } from '../../../test/support/jobs';
 import { fund, moneyMoved, total, withPayouts } from '../../../test/support/money';
+import { operator } from '../../../test/support/people';
 import { sharedCordon } from '../../../test/support/startCordon';
 import { answer, jobStatus, outcomeOf } from '../../../test/support/steps';
 
@@ -65,6 +66,21 @@ test('no card, or a declined one, leaves the job open for another try', async ()
   expect((await moneyMoved(cordon, team)).charges).toEqual([24_000]);
 });
 
+test('a card is added on the processor’s page, and Cordon learns only its label', async () => {
+  const owner = await operator(cordon);
+  expect(await owner.get('/payments/account')).toEqual({ label: null });
+  expect((await owner.post('/payments/account/setup')).url).toContain('https://processor.test/');
+  await connectPayments(cordon, owner);
+  expect(await owner.get('/payments/account')).toEqual({ label: 'Card ending 4242' });
+});
+
+test('a server with no processor says so, and begins no charge', async () => {
+  const team = await coveredJob(cordon);
+  vi.spyOn(cordon.context, 'processor', 'get').mockReturnValue(undefined);
+  expect(await outcomeOf(fund(team))).toBe('no_processor');
+  expect((await team.owner.get(`/jobs/${team.job.id}/receipt`)).charges).toEqual([]);
+});
+
 test('funding five times at once charges once', async () => {
   const team = await withCard('pays');
   const results = await Promise.all(Array.from({ length: 5 }, () => fund(team)));
@@ -83,6 +99,7 @@ test('a lost answer is a 503, and trying again finds the first charge', async ()
 test('a job cancelled after a lost answer is refunded with nobody asking again', async () => {
   const team = await withCard('loses_answer');
   expect(await outcomeOf(fund(team))).toBe('try_again');
+  vi.spyOn(cordon.processor, 'lookUp').mockRejectedValueOnce(new Error('Unreachable.'));
   await team.owner.post(`/jobs/${team.job.id}/cancel`);
   await expect
     .poll(() => moneyMoved(cordon, team))

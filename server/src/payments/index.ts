@@ -8,12 +8,13 @@ import { presentJob } from '../jobs/presentJob';
 import { endUnextendedShifts } from '../staffing/endShifts';
 import { answerLaterEnd } from '../staffing/stayOn';
 import { lockOwnTeam, readOwnTeam } from '../staffing/team';
-import { chargeFor, followUpCharge } from './charges';
+import { chargeFor } from './charges';
 import { correctTimes } from './correctTimes';
 import { finishJob, finishOverdueJobs } from './finishJob';
 import { answerLoweredHours, settleUnopposed } from './loweredHours';
 import { checkPaymentAccount, openSetupPage } from './paymentAccount';
 import { retryPayments, sendPayment } from './sendPayment';
+import { followUpCharge } from './settleCharge';
 import { planSettlement } from './settlement';
 import { listPayments, readReceipt, readTotals } from './statements';
 
