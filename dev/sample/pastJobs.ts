@@ -77,14 +77,14 @@ async function addPremiere(stage: Stage): Promise<void> {
   await stage.arrive(job, DANA);
   await after(11);
   await stage.arrive(job, LENA);
-  for (const minutes of [95, 96]) {
+  for (const minutes of [95, 96, 103, 104]) {
     await lena(sendPing, {
       body: {
         ...job.geo,
         accuracyM: 9,
         at: await after(minutes),
         jobId: job.id,
-        lat: job.geo.lat + 0.003,
+        lat: job.geo.lat + (minutes < 100 ? 0.003 : 0),
       },
     });
   }

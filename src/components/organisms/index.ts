@@ -19,6 +19,7 @@ export * from './JobFacts';
 export * from './JobPills';
 export * from './NoteSheet';
 export * from './NotificationBell';
+export * from './NotificationPrompt';
 export * from './OfferCard';
 export * from './OfflineBanner';
 export * from './OnlineButton';

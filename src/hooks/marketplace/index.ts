@@ -8,8 +8,6 @@ import type {
 import type { DirectoryEntry, Profile } from '@cordon/contract/marketplace/profile';
 import type { PagedRead, Read } from '../useRead';
 
-import { MAX_COUNT } from '@cordon/contract/marketplace/calls';
-
 import { keys } from '@/data/keys';
 import * as service from '@/data/services/marketplace';
 
@@ -78,9 +76,4 @@ export function useMatchCounts(terms: MatchTerms): Read<{ counts: number[] }> {
 
 export function useProfile(id: string): Read<Profile> {
   return useRead(keys.lookup('people', id), (http) => service.fetchProfile(http, id));
-}
-
-/** The server stops counting at a limit, which then shows as "100+". */
-export function formatCount(count: number): string {
-  return count < MAX_COUNT ? String(count) : `${MAX_COUNT}+`;
 }

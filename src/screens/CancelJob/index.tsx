@@ -6,10 +6,11 @@ import { formatShift } from '@cordon/contract/wording';
 
 import { Button, Card, Divider } from '@/components/atoms';
 import { Banner, LabeledValue, ListRow } from '@/components/molecules';
-import { basisOf, OnlineButton } from '@/components/organisms';
+import { OnlineButton } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useJob } from '@/hooks/jobs';
 import { useCancelJob, useSettlement } from '@/hooks/payments';
+import { basisOf } from '@/wording/captions';
 
 export function CancelJobScreen({ navigation, route }: ScreenProps<'CancelJob'>): ReactElement {
   const { jobId } = route.params;

@@ -7,11 +7,11 @@ import Users from 'lucide-react-native/icons/users';
 
 import { Avatar, Card, IconDisc, Pill, Text } from '@/components/atoms';
 import { EmptyState, ListRow } from '@/components/molecules';
-import { excerptOf } from '@/components/organisms';
-import { formatAge } from '@/components/organisms/AlertBanners/wording';
 import { ListPage } from '@/components/templates';
 import { useChats } from '@/hooks/chat';
 import { useNow } from '@/hooks/useNow';
+import { excerptOf } from '@/wording/captions';
+import { formatAge } from '@/wording/figures';
 
 export function ChatsScreen(): ReactElement {
   const { navigate } = useNavigation();

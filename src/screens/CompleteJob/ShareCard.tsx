@@ -16,9 +16,10 @@ import { z } from 'zod';
 import { Avatar, Button, Card, Text } from '@/components/atoms';
 import { DateField, TextField } from '@/components/fields';
 import { Fact, ListRow, Problem } from '@/components/molecules';
-import { basisOf, Sheet } from '@/components/organisms';
+import { Sheet } from '@/components/organisms';
 import { useCorrectTimes } from '@/hooks/payments';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { basisOf } from '@/wording/captions';
 
 const typedCorrection = z.object({ from: z.string(), to: z.string(), reason });
 

@@ -15,10 +15,10 @@ import { useTheme } from '@/assets/theme/useTheme';
 import { Button, Card, Pill, Row } from '@/components/atoms';
 import { Fact, ListRow } from '@/components/molecules';
 import { NoteSheet } from '@/components/organisms';
-import { receiptsOf, whereaboutsOf } from '@/components/organisms/AlertBanners/wording';
 import { useRespondToAlert } from '@/hooks/alerts';
 import { useMember } from '@/hooks/useMember';
 import { useNow } from '@/hooks/useNow';
+import { receiptsOf, whereaboutsOf } from '@/wording/alerts';
 
 interface Props {
   alert: Alert;

@@ -6,17 +6,19 @@ import type { Instant } from '@cordon/contract/time';
 import type { ReactElement } from 'react';
 
 import { CHECK_IN_OPENS, STALE_FIX } from '@cordon/contract/field/limits';
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { holdsSeat } from '@cordon/contract/staffing/assignment';
 import { elapsed } from '@cordon/contract/time';
 import { formatClock, formatDistance } from '@cordon/contract/wording';
 
 import { Avatar, Pill, Touchable } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { AssignmentPill, assignmentsOf, ConfirmButton, standingOf } from '@/components/organisms';
-import { formatAge } from '@/components/organisms/AlertBanners/wording';
+import { AssignmentPill, ConfirmButton } from '@/components/organisms';
 import { useMarkPresent, usePosition } from '@/hooks/field';
 import { useMember } from '@/hooks/useMember';
 import { useNow } from '@/hooks/useNow';
+import { standingOf } from '@/wording/captions';
+import { formatAge } from '@/wording/figures';
 
 interface Props {
   alert: Alert | undefined;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { expiryPhrase } from '@cordon/contract/credentials/expiry';
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
 import { holdsSeat, standsBy } from '@cordon/contract/staffing/assignment';
 import { formatShift } from '@cordon/contract/wording';
@@ -20,7 +21,6 @@ import { space } from '@/assets/theme';
 import { Button, Card, Row, Text } from '@/components/atoms';
 import { Banner, ListRow } from '@/components/molecules';
 import {
-  assignmentsOf,
   BriefingLink,
   CoveragePill,
   IncidentsLink,

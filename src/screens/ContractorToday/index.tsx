@@ -16,6 +16,7 @@ import {
   CredentialsCard,
   EarningsStats,
   NotificationBell,
+  NotificationPrompt,
   PlaceCard,
 } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
@@ -35,12 +36,13 @@ export function ContractorTodayScreen(): ReactElement {
           <Card>
             <ListRow
               leading={<Avatar name={name} size={48} />}
-              subtitle={`${region} · ${counted(completedDeployments, 'deployment')}`}
+              subtitle={`${region}\n${counted(completedDeployments, 'deployment')}`}
               title={name}
               trailing={<Pill icon={BadgeCheck} label="Verified" tone="good" />}
             />
           </Card>
           <NextPlace places={places} />
+          <NotificationPrompt />
           <WaitingOffers />
           <CredentialsCard />
           <LinkCard

@@ -14,17 +14,11 @@ import { radius, space } from '@/assets/theme';
 import { useTheme } from '@/assets/theme/useTheme';
 import { Column, Row, Text, Touchable } from '@/components/atoms';
 import { ListRow, SitePin } from '@/components/molecules';
-import {
-  formatGeo,
-  NoteSheet,
-  PointMap,
-  QueuedItem,
-  ServerPhoto,
-  Sheet,
-} from '@/components/organisms';
+import { NoteSheet, PointMap, QueuedItem, ServerPhoto, Sheet } from '@/components/organisms';
 import { useReportMessage } from '@/hooks/chat';
 import { useMember } from '@/hooks/useMember';
 import { useRuntime } from '@/hooks/useRuntime';
+import { formatGeo } from '@/wording/figures';
 
 export function SentBubble({ message }: { message: Message }): ReactElement {
   const { clock, device } = useRuntime();

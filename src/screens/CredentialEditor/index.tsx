@@ -60,7 +60,7 @@ export function CredentialEditorScreen({
         />
       }
       form={form}
-      title={earlier ? `${credentialName(earlier)} again` : 'Add a credential'}
+      title={earlier ? `Replace: ${credentialName(earlier)}` : 'Add a credential'}
     >
       <LicenseTypeField control={control} label="License type" name="type" />
       {type === 'other' && (

@@ -11,11 +11,11 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { Button, Card } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 import { ConfirmButton, QueuedItem } from '@/components/organisms';
-import { formatAge } from '@/components/organisms/AlertBanners/wording';
 import { useQueueTap } from '@/hooks/field';
 import { useNow } from '@/hooks/useNow';
 import { useQueued } from '@/hooks/useQueued';
 import { useStored } from '@/hooks/useRuntime';
+import { formatAge } from '@/wording/figures';
 
 const TAP_NAMES: Record<string, string> = {
   check_in: 'Check-in',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { formatCents, formatRate } from '@cordon/contract/money';
 import { fundingCost, seatsCost, standbyCost } from '@cordon/contract/payments/quote';
 import { elapsed } from '@cordon/contract/time';
@@ -8,12 +9,7 @@ import { formatDuration, formatShift } from '@cordon/contract/wording';
 
 import { Card, Divider, Text } from '@/components/atoms';
 import { LabeledValue, ListRow } from '@/components/molecules';
-import {
-  assignmentsOf,
-  ChargeButton,
-  JobStatusPill,
-  PaymentAccountCard,
-} from '@/components/organisms';
+import { ChargeButton, JobStatusPill, PaymentAccountCard } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { flashDone } from '@/hooks/flash';
 import { useJob } from '@/hooks/jobs';

@@ -67,11 +67,9 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
           <ListRow
             subtitle={`${record.roleName} · ${own ? record.organizationName : record.jobTitle}`}
             title={own ? record.jobTitle : record.memberName}
+            trailing={<Pill label={formatInZone(record.startAt, record.timeZone, 'yyyy')} />}
           />
-          <Fact
-            icon={Clock}
-            text={`${formatInZone(record.startAt, record.timeZone, 'yyyy')} · ${formatShift(record)}`}
-          />
+          <Fact icon={Clock} text={formatShift(record)} />
           <Fact icon={Timer} text={`${hoursOf(record.minutes)} in ${record.city}`} />
           <Rating canRate={!own} key={record.id} record={record} />
         </Card>

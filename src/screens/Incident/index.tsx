@@ -12,10 +12,11 @@ import { StyleSheet } from 'react-native';
 import { radius } from '@/assets/theme';
 import { Button, Card, Divider, Text } from '@/components/atoms';
 import { Fact, ListRow } from '@/components/molecules';
-import { formatGeo, PointMap, ServerPhoto } from '@/components/organisms';
+import { PointMap, ServerPhoto } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useIncident } from '@/hooks/incidents';
 import { useMember } from '@/hooks/useMember';
+import { formatGeo } from '@/wording/figures';
 
 export function IncidentScreen({ navigation, route }: ScreenProps<'Incident'>): ReactElement {
   const { role } = useMember();

@@ -5,10 +5,11 @@ import { invite } from '@cordon/contract/organizations/calls';
 import { useWatch } from 'react-hook-form';
 
 import { ChoiceField, DeploymentsField, TextField } from '@/components/fields';
-import { OnlineButton, ROLE_NAMES } from '@/components/organisms';
+import { OnlineButton } from '@/components/organisms';
 import { FormPage } from '@/components/templates';
 import { useInvite } from '@/hooks/organization';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { ROLE_NAMES } from '@/wording/names';
 
 const HINTS = {
   operator: 'Posts jobs, builds teams, pays, and answers alerts.',

@@ -41,7 +41,7 @@ export function OwnPlace({ job, place }: Props): ReactElement {
 
   return (
     <>
-      {place.status === 'offered' && <OfferCard offers={[{ ...place, job }]} />}
+      {place.status === 'offered' && <OfferCard offers={[{ ...place, job }]} onOwnJob />}
       {holdsPlace(place) && (
         <Card gap="md">
           <PlaceStatus job={job} place={place} />

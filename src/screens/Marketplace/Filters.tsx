@@ -9,9 +9,10 @@ import { useState } from 'react';
 
 import { Row, Text } from '@/components/atoms';
 import { Chip } from '@/components/molecules';
-import { DateSheet, DISTANCE_LABELS, FilterChip, REQUIRABLE_NAMES } from '@/components/organisms';
+import { DateSheet, FilterChip } from '@/components/organisms';
 import { useMember } from '@/hooks/useMember';
 import { useRuntime } from '@/hooks/useRuntime';
+import { DISTANCE_LABELS, REQUIRABLE_NAMES } from '@/wording/names';
 
 interface Props {
   filters: JobFilters;

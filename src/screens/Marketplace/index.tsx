@@ -8,7 +8,8 @@ import { useState } from 'react';
 
 import { EmptyState, Segments } from '@/components/molecules';
 import { ListPage } from '@/components/templates';
-import { formatCount, useListingCounts, useListings } from '@/hooks/marketplace';
+import { useListingCounts, useListings } from '@/hooks/marketplace';
+import { formatCount } from '@/wording/figures';
 
 import { Filters } from './Filters';
 import { ListingCard } from './ListingCard';

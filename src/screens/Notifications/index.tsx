@@ -15,11 +15,11 @@ import Users from 'lucide-react-native/icons/users';
 
 import { Card, Column, IconButton, IconDisc, Row, Text } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
-import { formatAge } from '@/components/organisms/AlertBanners/wording';
 import { ListPage } from '@/components/templates';
 import { useMarkRead, useNotifications, useUnreadCount } from '@/hooks/notifications';
 import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
 import { useNow } from '@/hooks/useNow';
+import { formatAge } from '@/wording/figures';
 
 const ICONS: Partial<Record<Subject['type'], LucideIcon>> = {
   account: UserCheck,

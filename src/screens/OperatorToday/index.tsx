@@ -15,7 +15,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { Button, Card, IconDisc, Text } from '@/components/atoms';
 import { Banner, ListRow, Section } from '@/components/molecules';
-import { DeploymentCard, EarningsStats, NotificationBell } from '@/components/organisms';
+import {
+  DeploymentCard,
+  EarningsStats,
+  NotificationBell,
+  NotificationPrompt,
+} from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useConcerns, useDeployments } from '@/hooks/jobs';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
@@ -75,6 +80,7 @@ export function OperatorTodayScreen(): ReactElement {
               })}
             </Card>
           )}
+          <NotificationPrompt />
           <Button icon={Plus} label="Post a job" onPress={() => navigate('PostJob')} />
           {confirmed.length > 0 && (
             <Section title="Live and next">

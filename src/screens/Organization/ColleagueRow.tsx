@@ -7,8 +7,9 @@ import { useState } from 'react';
 
 import { Avatar, Button, Pill } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { ConfirmButton, ROLE_NAMES, Sheet } from '@/components/organisms';
+import { ConfirmButton, Sheet } from '@/components/organisms';
 import { useRemoveColleague } from '@/hooks/organization';
+import { ROLE_NAMES } from '@/wording/names';
 
 interface Props {
   colleague: Colleague;

@@ -10,11 +10,11 @@ import X from 'lucide-react-native/icons/x';
 
 import { Button, Card, Column, IconButton, IconDisc, Row } from '@/components/atoms';
 import { ListRow, Section } from '@/components/molecules';
-import { ROLE_NAMES } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useOrganization, useRevokeInvitation } from '@/hooks/organization';
 import { useMember } from '@/hooks/useMember';
 import { useNow } from '@/hooks/useNow';
+import { ROLE_NAMES } from '@/wording/names';
 
 import { ColleagueRow } from './ColleagueRow';
 

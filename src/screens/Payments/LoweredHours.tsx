@@ -9,9 +9,10 @@ import { useState } from 'react';
 
 import { Button, Row } from '@/components/atoms';
 import { Fact } from '@/components/molecules';
-import { ConfirmButton, formatBriefly, NoteSheet } from '@/components/organisms';
+import { ConfirmButton, NoteSheet } from '@/components/organisms';
 import { useAnswerLoweredHours } from '@/hooks/payments';
 import { useNow } from '@/hooks/useNow';
+import { formatBriefly } from '@/wording/figures';
 
 interface Props {
   payment: Payment;

@@ -12,7 +12,7 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/components/atoms';
 import { ChoiceField, SkillsField, TextField } from '@/components/fields';
 import { Problem } from '@/components/molecules';
-import { REQUIRABLE_NAMES } from '@/components/organisms';
+import { REQUIRABLE_NAMES } from '@/wording/names';
 
 import { RoleMatches } from './estimates';
 import { BLANK_ROLE } from './jobForm';

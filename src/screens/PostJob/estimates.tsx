@@ -15,7 +15,8 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Fact, LabeledValue } from '@/components/molecules';
-import { formatCount, useMatchCounts } from '@/hooks/marketplace';
+import { useMatchCounts } from '@/hooks/marketplace';
+import { formatCount } from '@/wording/figures';
 
 import { toRequest } from './readForm';
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 import type { JobForm } from './jobForm';
 
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { jobTypeNames } from '@cordon/contract/jobs/names';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -13,7 +14,7 @@ import { useWatch } from 'react-hook-form';
 import { Button, Row } from '@/components/atoms';
 import { ChoiceField, TextField } from '@/components/fields';
 import { Banner } from '@/components/molecules';
-import { assignmentsOf, OnlineButton } from '@/components/organisms';
+import { OnlineButton } from '@/components/organisms';
 import { FormPage, Loaded } from '@/components/templates';
 import { usePostDetail } from '@/hooks/details';
 import { useJob, useSaveJob } from '@/hooks/jobs';

@@ -11,10 +11,11 @@ import { useState } from 'react';
 
 import { Avatar, Touchable } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { AssignmentPill, NoteSheet, Sheet, standingOf } from '@/components/organisms';
+import { AssignmentPill, NoteSheet, Sheet } from '@/components/organisms';
 import { useMessageMember } from '@/hooks/chat';
 import { flashFailure } from '@/hooks/flash';
 import { useOrderBackups, useRelease } from '@/hooks/staffing';
+import { standingOf } from '@/wording/captions';
 
 interface Props {
   assignment: Assignment;

@@ -2,6 +2,7 @@ import type { Job } from '@cordon/contract/jobs/job';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
 import { formatCents } from '@cordon/contract/money';
 import { fundingCost } from '@cordon/contract/payments/quote';
@@ -11,7 +12,7 @@ import Info from 'lucide-react-native/icons/info';
 
 import { Button, IconButton } from '@/components/atoms';
 import { Banner, LabeledValue, ListRow } from '@/components/molecules';
-import { assignmentsOf, JobStatusPill } from '@/components/organisms';
+import { JobStatusPill } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useJob } from '@/hooks/jobs';
 

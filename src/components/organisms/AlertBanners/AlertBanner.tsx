@@ -15,8 +15,8 @@ import { useRespondToAlert } from '@/hooks/alerts';
 import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
 import { useMember } from '@/hooks/useMember';
 import { useNow } from '@/hooks/useNow';
-
-import { formatAge, receiptsOf, whereaboutsOf } from './wording';
+import { receiptsOf, whereaboutsOf } from '@/wording/alerts';
+import { formatAge } from '@/wording/figures';
 
 interface Props {
   alert: Alert;
@@ -47,7 +47,10 @@ export function AlertBanner({ alert, more }: Props): ReactElement {
 
   return (
     <Column gap="sm" style={[styles.banner, { backgroundColor: colors.duress }]}>
-      <Touchable onPress={() => openSubject({ id: alert.jobId, type: 'deployment' })}>
+      <Touchable
+        aria-label={[title, ...lines].join('. ')}
+        onPress={() => openSubject({ id: alert.jobId, type: 'deployment' })}
+      >
         <Row gap="md">
           <Icon icon={Siren} size={26} tone="onFill" />
           <Column gap="none" grow>

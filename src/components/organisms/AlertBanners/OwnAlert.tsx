@@ -14,10 +14,10 @@ import { Button, Column, Row } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 import { useMarkFalseAlarm } from '@/hooks/alerts';
 import { useQueued } from '@/hooks/useQueued';
+import { receiptsOf } from '@/wording/alerts';
 
 import { EmergencyCall } from '../EmergencyCall';
 import { QueuedItem } from '../QueuedItem';
-import { receiptsOf } from './wording';
 
 interface Props {
   /** The member's own that the server holds unresolved. */

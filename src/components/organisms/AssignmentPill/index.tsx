@@ -1,12 +1,11 @@
 import type { Assignment, EndReason } from '@cordon/contract/staffing/assignment';
 import type { ReactElement } from 'react';
 
-import { holdsPlace, positionName } from '@cordon/contract/staffing/assignment';
-import { elapsed, HOUR, MINUTE } from '@cordon/contract/time';
-import { formatDuration } from '@cordon/contract/wording';
+import { elapsed, MINUTE } from '@cordon/contract/time';
 
 import { Pill } from '@/components/atoms';
 import { useNow } from '@/hooks/useNow';
+import { formatBriefly } from '@/wording/figures';
 
 const ENDINGS: Record<EndReason, string> = {
   checked_out: 'Checked out',
@@ -49,20 +48,4 @@ export function AssignmentPill({
         />
       );
   }
-}
-
-/** Drops the minutes once there are many hours. */
-export function formatBriefly(milliseconds: number): string {
-  return formatDuration(
-    milliseconds > 3 * HOUR ? Math.round(milliseconds / HOUR) * HOUR : milliseconds,
-  );
-}
-
-/** Their position and, from the ready check until check-in, whether they have answered it. */
-export function standingOf(assignment: Assignment): string {
-  const { checkedInAt, readyAskedAt, readyAt } = assignment;
-  const asked = readyAskedAt && !checkedInAt && holdsPlace(assignment);
-  return [positionName(assignment), asked && (readyAt ? 'ready' : 'has not said ready')]
-    .filter(Boolean)
-    .join(' · ');
 }

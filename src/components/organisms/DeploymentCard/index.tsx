@@ -1,7 +1,7 @@
 import type { Job } from '@cordon/contract/jobs/job';
-import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { ReactElement } from 'react';
 
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
 import { sum } from '@cordon/contract/payments/quote';
 import { standsBy } from '@cordon/contract/staffing/assignment';
@@ -48,8 +48,4 @@ export function DeploymentCard({ job, onPress }: Props): ReactElement {
       </Row>
     </Card>
   );
-}
-
-export function assignmentsOf({ roles }: Job): Assignment[] {
-  return roles.flatMap(({ assignments = [] }) => assignments);
 }

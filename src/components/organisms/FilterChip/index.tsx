@@ -1,7 +1,5 @@
-import type { RequirableType } from '@cordon/contract/credentials/licenses';
 import type { ReactElement, ReactNode } from 'react';
 
-import { licenseNames, requirableType } from '@cordon/contract/credentials/licenses';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -67,11 +65,3 @@ export function FilterChip<Value extends string>({
     </>
   );
 }
-
-export const DISTANCE_LABELS = Object.fromEntries(
-  [10, 25, 50, 100, 250].map((km) => [km, `Within ${km} km`]),
-);
-
-export const REQUIRABLE_NAMES = Object.fromEntries(
-  requirableType.options.map((type) => [type, licenseNames[type]]),
-) as Record<RequirableType, string>;

@@ -8,8 +8,7 @@ import { View } from 'react-native';
 
 import { Ring, Text } from '@/components/atoms';
 import { useNow } from '@/hooks/useNow';
-
-import { formatBriefly } from '../AssignmentPill';
+import { formatBriefly } from '@/wording/figures';
 
 const URGENT = 3 * HOUR;
 

@@ -29,9 +29,11 @@ import { Countdown } from './Countdown';
 interface Props {
   /** One offer, or all those of one detail. The first is the first to expire. */
   offers: OfferGroup['offers'];
+  /** Shown on the job's own screen, which has already said what the job is. */
+  onOwnJob?: boolean;
 }
 
-export function OfferCard({ offers }: Props): ReactElement {
+export function OfferCard({ offers, onOwnJob }: Props): ReactElement {
   const { navigate } = useNavigation();
   const answer = useAnswerShifts();
   const [skipped, setSkipped] = useState<string[]>([]);
@@ -51,10 +53,11 @@ export function OfferCard({ offers }: Props): ReactElement {
 
   return (
     <Card gap="md">
-      <Touchable onPress={() => navigate('JobDetail', { jobId: job.id })}>
+      <Touchable disabled={onOwnJob} onPress={() => navigate('JobDetail', { jobId: job.id })}>
         <Row align="flex-start">
           <Column gap="xs" grow>
-            <Text variant="heading">{job.title}</Text>
+            <Text variant="heading">{onOwnJob ? 'Your offer' : job.title}</Text>
+            {!onOwnJob && <Text variant="caption">{job.organizationName}</Text>}
             <Text variant="caption">
               {several
                 ? `${counted(chosen.length, 'shift')} · ${formatCents(sum(chosen.map(payOf)))}`
@@ -68,14 +71,14 @@ export function OfferCard({ offers }: Props): ReactElement {
                   tone={first.kind === 'backup' ? 'warning' : 'link'}
                 />
               )}
-              <Pill label={job.organizationName} />
             </Row>
           </Column>
           <Countdown offer={first} />
         </Row>
       </Touchable>
       <Column gap="sm">
-        {several ? <Fact icon={MapPin} text={job.city} /> : <JobFacts job={job} />}
+        {several && <Fact icon={MapPin} text={job.city} />}
+        {!several && !onOwnJob && <JobFacts job={job} />}
         {job.standbyCents > 0 && (
           <Fact
             icon={HandCoins}

@@ -2,13 +2,13 @@ import type { Payment } from '@cordon/contract/payments/payment';
 import type { ReactElement } from 'react';
 import type { Tone } from '@/assets/theme';
 
-import { formatCents, formatRate } from '@cordon/contract/money';
-import { MINUTE } from '@cordon/contract/time';
-import { formatDuration, formatMoment } from '@cordon/contract/wording';
+import { formatCents } from '@cordon/contract/money';
+import { formatMoment } from '@cordon/contract/wording';
 
 import { Column, Pill, Row, Text } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 import { useDevice } from '@/hooks/useRuntime';
+import { basisOf } from '@/wording/captions';
 
 const STATUSES: Record<Payment['status'], { label: string; tone: Tone }> = {
   failed: { label: 'Failed', tone: 'bad' },
@@ -42,23 +42,4 @@ export function PaymentLine({ payment, title }: Props): ReactElement {
       ) : null}
     </Column>
   );
-}
-
-/** What a sum is for, such as "6 h 20 min at $95/h". */
-export function basisOf({
-  kind,
-  minutes,
-  rateCents,
-}: Pick<Payment, 'kind' | 'minutes' | 'rateCents'>): string {
-  const rate = `at ${formatRate(rateCents ?? 0)}/h`;
-  const worked = minutes ? `${formatDuration(minutes * MINUTE)} ${rate}` : 'No time worked';
-  return {
-    difference: 'Lowered hours',
-    minimum: `Short-notice minimum ${rate}`,
-    pay: minutes === null ? 'Settled hours' : worked,
-    refund: 'Not paid out, back to the card',
-    reserve: 'Standby pay',
-    seat: `The whole shift ${rate}`,
-    standby: 'Standby pay',
-  }[kind];
 }

@@ -8,10 +8,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useState } from 'react';
 
 import { Input, Row, Text } from '@/components/atoms';
-import { COMMON_SKILLS } from '@/components/fields/SkillsField';
+import { COMMON_SKILLS } from '@/components/fields';
 import { Chip } from '@/components/molecules';
+import { DISTANCE_LABELS } from '@/wording/names';
 
-import { DISTANCE_LABELS, FilterChip } from '../FilterChip';
+import { FilterChip } from '../FilterChip';
 import { PinMap } from '../PinMap';
 
 const RATE_LABELS = Object.fromEntries(

@@ -2,6 +2,7 @@ import type { Job, Role } from '@cordon/contract/jobs/job';
 import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { ReactElement } from 'react';
 
+import { assignmentsOf } from '@cordon/contract/jobs/assignmentsOf';
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
 import { nextBackupRank } from '@cordon/contract/staffing/coverage';
 import { useNavigation } from '@react-navigation/native';
@@ -10,8 +11,6 @@ import Check from 'lucide-react-native/icons/check';
 import { Button, Row } from '@/components/atoms';
 import { Fact } from '@/components/molecules';
 import { usePickMember } from '@/hooks/staffing';
-
-import { assignmentsOf } from '../DeploymentCard';
 
 interface Props {
   job: Job;

@@ -30,10 +30,6 @@ export function PointMap({ geo, label }: Props): ReactElement {
   );
 }
 
-export function formatGeo({ lat, lng }: Geo): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
 const styles = StyleSheet.create({
   frame: {
     borderRadius: radius.field,

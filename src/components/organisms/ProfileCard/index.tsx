@@ -1,4 +1,4 @@
-import type { Member, MemberRole } from '@cordon/contract/accounts/member';
+import type { Member } from '@cordon/contract/accounts/member';
 import type { ReactElement } from 'react';
 
 import { formatRate } from '@cordon/contract/money';
@@ -7,6 +7,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Column, Divider, Pill, Row, Text } from '@/components/atoms';
+import { ROLE_NAMES } from '@/wording/names';
 
 interface Props {
   organizationName: null | string | undefined;
@@ -16,12 +17,6 @@ interface Props {
   >;
   verified: boolean;
 }
-
-export const ROLE_NAMES: Record<MemberRole, string> = {
-  contractor: 'Contractor',
-  operator: 'Operator',
-  viewer: 'Viewer',
-};
 
 export function ProfileCard({ organizationName, person, verified }: Props): ReactElement {
   const figures = {

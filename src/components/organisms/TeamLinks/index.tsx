@@ -1,7 +1,5 @@
-import type { Message } from '@cordon/contract/chat/chat';
 import type { ReactElement } from 'react';
 
-import { previewOf } from '@cordon/contract/chat/chat';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FilePen from 'lucide-react-native/icons/file-pen';
@@ -12,6 +10,7 @@ import { ListRow } from '@/components/molecules';
 import { useBriefing } from '@/hooks/briefings';
 import { useChat } from '@/hooks/chat';
 import { useMember } from '@/hooks/useMember';
+import { excerptOf } from '@/wording/captions';
 
 interface Props {
   jobId: string;
@@ -62,12 +61,4 @@ export function IncidentsLink({ jobId }: Props): ReactElement {
       title="Incident reports"
     />
   );
-}
-
-const EXCERPT_CHARACTERS = 60;
-
-export function excerptOf(message: Message): string {
-  const characters = [...previewOf(message).replaceAll(/\s+/g, ' ')];
-  const cut = characters.length > EXCERPT_CHARACTERS ? '…' : '';
-  return `${message.authorName.split(' ')[0]}: ${characters.slice(0, EXCERPT_CHARACTERS).join('')}${cut}`;
 }

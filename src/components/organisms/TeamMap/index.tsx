@@ -13,8 +13,8 @@ import { SitePin } from '@/components/molecules';
 import { useAlerts } from '@/hooks/alerts';
 import { useMember } from '@/hooks/useMember';
 import { useDevice } from '@/hooks/useRuntime';
+import { fixOf } from '@/wording/alerts';
 
-import { fixOf } from '../AlertBanners/wording';
 import { MemberMarker, OwnMarker } from './markers';
 
 const SITE_SPAN_KM = 0.45;

@@ -12,8 +12,7 @@ import { Avatar, Ripple, Text } from '@/components/atoms';
 import { usePosition } from '@/hooks/field';
 import { useNow } from '@/hooks/useNow';
 import { useDevice, useStored } from '@/hooks/useRuntime';
-
-import { fixOf } from '../AlertBanners/wording';
+import { fixOf } from '@/wording/alerts';
 
 const SIZE = 44;
 

@@ -2,14 +2,9 @@ import type { Alert } from '@cordon/contract/duress/alert';
 import type { Geo } from '@cordon/contract/geo';
 import type { Instant } from '@cordon/contract/time';
 
-import { elapsed } from '@cordon/contract/time';
-import { counted, formatDistance, formatWait } from '@cordon/contract/wording';
+import { counted, formatDistance } from '@cordon/contract/wording';
 
-import { formatGeo } from '../PointMap';
-
-export function formatAge(instant: Instant, now: Instant): string {
-  return `${formatWait(elapsed(instant, now))} ago`;
-}
+import { formatAge, formatGeo } from '@/wording/figures';
 
 /** The alert's own coordinates, or else the sender's last ping. */
 export function fixOf({
