@@ -4,16 +4,9 @@ import { expect, test } from 'vitest';
 import { activeJob, SITE, staffedJob } from '../../../test/support/jobs';
 import { giveLicense } from '../../../test/support/people';
 import { sharedCordon } from '../../../test/support/startCordon';
-import { lockCredential } from '../credentials/changeCredential';
-import { rejectCredential, verifyCredential } from '../credentials/reviewCredential';
-import { runChange } from '../database/change';
+import { answer, decisionsOn } from '../../../test/support/steps';
 
 const cordon = sharedCordon();
-
-const review = (decide, { id }, argument) =>
-  runChange(cordon.context, { id: null, name: 'Ola Berg' }, async (change) =>
-    decide(change, await lockCredential(change, id), argument),
-  );
 
 /** Moments are minutes from the start of the job, which has one seat. */
 function recordOf({ job, owner }) {
@@ -39,7 +32,7 @@ test('each moment shows the holder and the license as they stood then', async ()
   expect(await findings()).toMatchObject({ damage: null, licenseDoubts: [], wentOnPost: 1 });
 
   await cordon.moveTo(minute(120));
-  await review(rejectCredential, primary.credentials[0], 'Revoked by the issuer');
+  await decisionsOn(cordon).reject(primary);
   await cordon.moveTo(minute(165));
   await backup.post(`/jobs/${job.id}/check-in`);
   await cordon.moveTo(minute(600));
@@ -74,7 +67,7 @@ test('a date corrected into the past leaves a doubt, and a renewal takes over', 
 
   await cordon.moveTo(minute(60));
   const renewal = await giveLicense(cordon, team.primary.id, 'unarmed');
-  await review(verifyCredential, old, '2027-01-31');
+  await decisionsOn(cordon).verify(team.primary, '2027-01-31');
 
   expect((await seatAt(59)).holder.licenses).toMatchObject([
     { expiresAt: '2030-12-31', id: old.id },
@@ -89,7 +82,7 @@ test('taps that waited on the phone count from when they were made', async () =>
   const team = await staffedJob(cordon);
   const { backup, job, primary } = team;
   const { minute, stretches } = recordOf(team);
-  await backup.patch(`/assignments/${backup.place.id}`, { action: 'withdraw' });
+  await answer(backup, 'withdraw');
   expect(await stretches()).toEqual([]);
 
   await cordon.moveTo(minute(15));

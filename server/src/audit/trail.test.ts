@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
+import { everyPage } from '../../../test/support/everyPage';
 import { activeJob } from '../../../test/support/jobs';
 import { sharedCordon } from '../../../test/support/startCordon';
 
@@ -12,12 +13,7 @@ test('the trail pages oldest first, and filters by topic', async () => {
   await owner.patch(`/duress/${alert.id}`, { action: 'resolve' });
 
   const { items } = await owner.get(`/audit/${job.id}`);
-  const paged = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await owner.get(`/audit/${job.id}?limit=4&cursor=${cursor}`);
-    paged.push(...page.items);
-    cursor = page.nextCursor;
-  }
+  const paged = await everyPage(owner, `/audit/${job.id}?limit=4`);
 
   expect(paged).toEqual(items);
   expect(items.map(({ seq }) => seq)).toEqual(items.map((_, index) => index + 1));
