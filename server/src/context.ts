@@ -1,9 +1,9 @@
-import type { Instant } from '@cordon/contract/time';
 import type { Pool } from 'pg';
 import type { Database } from './database/tables';
 import type { Live } from './live/openLive';
 import type { Parts } from './parts';
 import type { Metrics } from './upkeep/metrics';
+import type { Uptime } from './upkeep/watchUptime';
 
 /** A running server's parts and connections, as its operations see them. */
 export interface Context extends Parts {
@@ -13,6 +13,5 @@ export interface Context extends Parts {
   live: Live;
   metrics: Metrics;
   pool: Pool;
-  /** When this server last began to take calls, after a start or an outage. */
-  uptime: { since: Instant };
+  uptime: Uptime;
 }

@@ -2,18 +2,23 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import type { Parts } from './parts';
 
+import { SECOND } from '@cordon/contract/time';
+
 import { runSweeps } from './background/runSweeps';
 import { runTasks } from './background/runTasks';
-import { connect } from './database/connect';
 import { migrate } from './database/migrate';
 import { features } from './features';
 import { createHttp } from './http/createHttp';
 import { admitSockets } from './live/admitSockets';
 import { openLive } from './live/openLive';
+import { connectWithDeadlines } from './upkeep/connectWithDeadlines';
 import { createMetrics } from './upkeep/metrics';
+import { outliveOutages } from './upkeep/outliveOutages';
+import { watchUptime } from './upkeep/watchUptime';
 
 const CONNECTIONS = 12;
 const ALERT_CONNECTIONS = 3;
+const LAST_CALLS_WITHIN = 20 * SECOND;
 
 export interface Server {
   context: Context;
@@ -30,13 +35,15 @@ export async function assembleServer(parts: Parts): Promise<Server> {
   await migrate(parts);
   const metrics = createMetrics();
   const http = await createHttp(parts, metrics);
+  const stopOutliving = outliveOutages(parts.log);
+  const alertLane = connectWithDeadlines(parts, ALERT_CONNECTIONS);
   const context: Context = {
     ...parts,
-    ...connect(parts, CONNECTIONS),
-    alertLane: connect(parts, ALERT_CONNECTIONS),
+    ...connectWithDeadlines(parts, CONNECTIONS),
+    alertLane,
     live: openLive(http.server, parts),
     metrics,
-    uptime: { since: parts.clock.now() },
+    uptime: watchUptime(alertLane.pool, parts),
   };
 
   admitSockets(context);
@@ -66,10 +73,21 @@ export async function assembleServer(parts: Parts): Promise<Server> {
       return address;
     },
     async stop() {
-      await Promise.all([http.close(), context.live.close(), sweeps.stop()]);
-      await tasks.stop();
-      await Promise.all([context.pool.end(), context.alertLane.pool.end()]);
+      await Promise.all([finishCalls(http), context.live.io.close(), sweeps.stop(), tasks.stop()]);
+      context.uptime.stop();
+      context.live.leaveRelay();
+      await Promise.all([context.pool.end(), alertLane.pool.end()]);
+      stopOutliving();
     },
     sweep: sweeps.catchUp,
   };
+}
+
+async function finishCalls(http: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle now, and would keep the rest alive once answered.
+  const closeAnswered = setInterval(() => http.server.closeIdleConnections(), SECOND / 10);
+  const giveUp = setTimeout(() => http.server.closeAllConnections(), LAST_CALLS_WITHIN);
+  await http.close();
+  clearInterval(closeAnswered);
+  clearTimeout(giveUp);
 }

@@ -13,7 +13,7 @@ interface Sweeper {
 /** Each sweep keeps its own pace, so a slow one delays no other. */
 export function runSweeps(context: Context, sweeps: Sweep[]): Sweeper {
   const running = new Map<Sweep, Promise<number>>();
-  let timers: NodeJS.Timeout[] = [];
+  const timers: NodeJS.Timeout[] = [];
 
   const finishedAt = new Map<Sweep, number>();
 
@@ -57,9 +57,14 @@ export function runSweeps(context: Context, sweeps: Sweep[]): Sweeper {
       catchingUp -= 1;
     },
     start() {
-      timers = sweeps.map((sweep) =>
-        setInterval(() => catchingUp === 0 && run(sweep), sweep.every ?? SECOND),
-      );
+      // Spread over the second, or together they would take every connection from the calls.
+      for (const [index, sweep] of sweeps.entries()) {
+        const repeat = (): void =>
+          void timers.push(
+            setInterval(() => catchingUp === 0 && run(sweep), sweep.every ?? SECOND),
+          );
+        timers.push(setTimeout(repeat, (index * SECOND) / sweeps.length));
+      }
     },
     async stop() {
       timers.forEach(clearInterval);

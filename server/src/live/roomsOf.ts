@@ -1,11 +1,15 @@
 import type { Assignment } from '@cordon/contract/staffing/assignment';
+import type { RawBuilder } from 'kysely';
 import type { MemberRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
 import type { JobRow } from '../jobs/tables';
 
 import { holdsSeat, isOnTeam, PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
+import { sql } from 'kysely';
 
 import { rooms } from './rooms';
+
+type Listener = Pick<MemberRow, 'id' | 'orgId' | 'role' | 'seesAllJobs' | 'status'>;
 
 export function roomsOfPlace(
   place: Pick<Assignment, 'jobId' | 'kind' | 'source' | 'status'>,
@@ -20,33 +24,58 @@ export function roomsOfPlace(
 }
 
 /** The rooms that a member's places or organization give them. */
-export async function roomsOfMember(db: Database, member: MemberRow): Promise<string[]> {
-  if (member.status !== 'active') {
-    return [];
-  }
-  if (member.role === 'contractor') {
+export async function roomsOfMember(db: Database, member: Listener): Promise<string[]> {
+  return (await roomsOfMembers(db, [member])).get(member.id) ?? [];
+}
+
+/** The same by member id, in at most two queries. One who is not active has no entry. */
+export async function roomsOfMembers(
+  db: Database,
+  members: Listener[],
+): Promise<Map<string, string[]>> {
+  const active = members.filter(({ status }) => status === 'active');
+  const granted = new Map(active.map((member) => [member.id, roomsInOrganization(member)]));
+
+  const contractors = active.filter(({ role }) => role === 'contractor');
+  if (contractors.length > 0) {
     const places = await db
       .selectFrom('assignments as place')
       .innerJoin('jobs', 'jobs.id', 'place.jobId')
-      .select(['place.jobId', 'place.kind', 'place.source', 'place.status', 'jobs.confirmedAt'])
-      .where('place.memberId', '=', member.id)
+      .select([
+        'memberId',
+        'jobId',
+        'place.kind',
+        'place.source',
+        'place.status',
+        'jobs.confirmedAt',
+      ])
+      .where('memberId', '=', anyOf(contractors))
       .where('place.status', 'in', PLACE_STATUSES)
       .execute();
-    return places.flatMap((place) => roomsOfPlace(place, place));
+    places.forEach((place) => granted.get(place.memberId)?.push(...roomsOfPlace(place, place)));
   }
-  if (member.orgId === null) {
-    return [];
+
+  const viewers = active.filter(
+    ({ orgId, role, seesAllJobs }) => orgId && role === 'viewer' && !seesAllJobs,
+  );
+  if (viewers.length > 0) {
+    const given = await db
+      .selectFrom('viewerJobs')
+      .select(['jobId', 'memberId'])
+      .where('memberId', '=', anyOf(viewers))
+      .execute();
+    given.forEach(({ jobId, memberId }) => granted.get(memberId)?.push(rooms.jobViewers(jobId)));
   }
-  if (member.role === 'operator') {
-    return [rooms.operators(member.orgId)];
+  return granted;
+}
+
+function roomsInOrganization({ orgId, role, seesAllJobs }: Listener): string[] {
+  if (orgId && role === 'operator') {
+    return [rooms.operators(orgId)];
   }
-  if (member.seesAllJobs) {
-    return [rooms.allJobViewers(member.orgId)];
-  }
-  const given = await db
-    .selectFrom('viewerJobs')
-    .select('jobId')
-    .where('memberId', '=', member.id)
-    .execute();
-  return given.map(({ jobId }) => rooms.jobViewers(jobId));
+  return orgId && seesAllJobs ? [rooms.allJobViewers(orgId)] : [];
+}
+
+function anyOf(members: Listener[]): RawBuilder<string> {
+  return sql`any(${members.map(({ id }) => id)})`;
 }

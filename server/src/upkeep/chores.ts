@@ -1,21 +1,27 @@
 import type { Sweep } from '../background/sweep';
 
-import { DAY, HOUR, MINUTE, plus, SECOND } from '@cordon/contract/time';
+import { DAY, HOUR, plus, SECOND } from '@cordon/contract/time';
 import { sql } from 'kysely';
 
 const PINGS_KEPT = 90 * DAY;
+// Six times what 10,000 guards send between passes, and still a short statement.
+const PINGS_IN_A_PASS = 20_000;
 const CODES_KEPT = HOUR;
 const TASK_PRESUMED_DEAD_SECONDS = 60;
 
 export const deleteSpent: Sweep = {
-  every: 10 * MINUTE,
+  every: 10 * SECOND,
   name: 'delete-spent',
   async run({ clock, db }) {
     const now = clock.now();
-    await db.deleteFrom('pings').where('at', '<', plus(now, -PINGS_KEPT)).execute();
     await db.deleteFrom('signInCodes').where('requestedAt', '<', plus(now, -CODES_KEPT)).execute();
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
-    return 0;
+    await db.deleteFrom('reviewerSessions').where('expiresAt', '<=', now).execute();
+    const { numAffectedRows } = await sql`
+      delete from pings where ctid = any(array(
+        select ctid from pings where at < ${plus(now, -PINGS_KEPT)} limit ${PINGS_IN_A_PASS}
+      ))`.execute(db);
+    return Number(numAffectedRows);
   },
 };
 
@@ -29,15 +35,6 @@ export const reviveTasks: Sweep = {
       from graphile_worker.jobs
       where locked_at < now() - ${TASK_PRESUMED_DEAD_SECONDS} * interval '1 second'
       having count(*) > 0`.execute(db);
-    return 0;
-  },
-};
-
-/** Without its database the server can take no check-in, so that counts as time away. */
-export const noteOutage: Sweep = {
-  name: 'note-outage',
-  async run({ alertLane, clock, uptime }) {
-    await alertLane.pool.query('select 1').catch(() => (uptime.since = clock.now()));
     return 0;
   },
 };

@@ -3,7 +3,8 @@ import type { Feature } from '../feature';
 import { getHealth } from '@cordon/contract/health';
 
 import { onAlertLane, route } from '../http/route';
-import { deleteSpent, noteOutage, reviveTasks } from './chores';
+import { recheckSockets } from '../live/recheckSockets';
+import { deleteSpent, reviveTasks } from './chores';
 
 export const upkeep: Feature = {
   routes: [
@@ -15,5 +16,5 @@ export const upkeep: Feature = {
       }),
     ),
   ],
-  sweeps: [noteOutage, reviveTasks, deleteSpent],
+  sweeps: [recheckSockets, reviveTasks, deleteSpent],
 };

@@ -1,3 +1,7 @@
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
 
@@ -9,13 +13,17 @@ export interface Metrics {
 }
 
 /** On a port of its own, so that publishing the API never publishes these. */
-export function serveMetrics({ registry }: Metrics, host: string, port: number): void {
+export async function serveMetrics(
+  { log, metrics: { registry } }: { log: Logger; metrics: Metrics },
+  host: string,
+  port: number,
+): Promise<void> {
   collectDefaultMetrics({ register: registry });
-  createServer(async (_request, response) =>
+  const server = createServer(async (_request, response) =>
     response.setHeader('content-type', registry.contentType).end(await registry.metrics()),
-  )
-    .listen(port, host)
-    .unref();
+  );
+  await once(server.listen(port, host), 'listening');
+  log.info(`Metrics at http://${host}:${(server.address() as AddressInfo).port}/metrics`);
 }
 
 export function createMetrics(): Metrics {
