@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { defineCall } from '../call';
 import { credentialSchema } from '../credentials/credential';
-import { email, geo, id, nothing, skills, text, timeZone } from '../fields';
+import { email, geo, id, nothing, skills, timeZone } from '../fields';
 import { invitationSchema } from '../organizations/calls';
+import { line } from './line';
 import { hourlyRate, memberSchema } from './member';
 
 export const CODE_DIGITS = 6;
@@ -40,8 +41,8 @@ export const signOut = defineCall({
   response: nothing,
 });
 
-export const organizationName = text(1, 120);
-export const identity = z.object({ name: text(1, 100), region: text(1, 100), timeZone });
+export const organizationName = line(1, 120);
+export const identity = z.object({ name: line(1, 100), region: line(1, 100), timeZone });
 
 const onboardingSchema = z.discriminatedUnion('role', [
   identity.extend({ role: z.literal('contractor'), skills, hourlyRate, homeGeo: geo.nullish() }),

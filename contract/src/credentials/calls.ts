@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
+import { line } from '../accounts/line';
 import { defineCall } from '../call';
-import { byId, calendarDate, text } from '../fields';
+import { byId, calendarDate } from '../fields';
 import { credentialSchema } from './credential';
 import { jurisdiction, licenseType } from './licenses';
 
 export const credentialFields = z
   .object({
     type: licenseType,
-    otherLabel: text(0, 80).optional(),
-    authority: text(1, 200),
-    number: text(1, 100),
+    otherLabel: line(0, 80).optional(),
+    authority: line(1, 200),
+    number: line(1, 100),
     expiresAt: calendarDate,
     jurisdiction: z.literal('').or(jurisdiction).optional(),
   })

@@ -63,6 +63,14 @@ describe('the profile', () => {
     },
   );
 
+  test('a pasted name is one clean line, and an invisible one is no name', async () => {
+    const person = await contractor(cordon, { licenses: [], status: 'pending_review' });
+    const rename = (name) => person.patch('/me', { name });
+
+    expect((await rename('\u202EDana\u00A0 N.\r\n\tOkafor\u200B')).name).toBe('Dana N. Okafor');
+    await expect(rename('\u200B')).rejects.toHaveProperty('fields.name', 'This is required.');
+  });
+
   test('a verified name cannot be changed by its member, though the rest can', async () => {
     const person = await contractor(cordon, { skills: ['Driving'] });
 

@@ -1,4 +1,5 @@
-import { email, text } from '@cordon/contract/fields';
+import { identity } from '@cordon/contract/accounts/calls';
+import { email } from '@cordon/contract/fields';
 
 import { connect } from '../database/connect';
 import { migrate } from '../database/migrate';
@@ -13,7 +14,7 @@ async function run(words: string[]): Promise<string> {
   const [first, ...rest] = words.filter((word) => word !== '--remove');
   const removing = words.includes('--remove');
   const address = email.safeParse(first).data;
-  const name = text(1, 100).safeParse(rest.join(' ')).data;
+  const name = identity.shape.name.safeParse(rest.join(' ')).data;
   // A mistyped option must not become a name, and so leave in someone who was to be removed.
   if (!address || (removing ? rest.length > 0 : !name || rest.some((word) => word[0] === '-'))) {
     throw new Error(USAGE);

@@ -63,6 +63,27 @@ describe('submitting', () => {
     });
   });
 
+  test('an upload that a suspension overtakes is not stored', async () => {
+    const holder = await contractor(cordon, { licenses: [] });
+    const waitsForLock = `select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+
+    const { upload } = await cordon.db.transaction().execute(async (db) => {
+      await db
+        .updateTable('members')
+        .set({ status: 'suspended' })
+        .where('id', '=', holder.id)
+        .execute();
+      const sent = submitLicense(holder).catch((error) => error);
+      await expect
+        .poll(async () => (await cordon.context.pool.query(waitsForLock)).rowCount)
+        .toBe(1);
+      return { upload: sent };
+    });
+
+    expect(await upload).toMatchObject({ code: 'suspended' });
+  });
+
   test('the same form sent again is the same credential', async () => {
     const holder = await contractor(cordon, { licenses: [] });
     const typed = { jurisdiction: '', otherLabel: 'Bâton', type: 'other' };

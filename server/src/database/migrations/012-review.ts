@@ -18,6 +18,6 @@ create table reviewer_sessions (
 -- "G-123 456" and "g123456" are one license, and so is the same in full-width characters.
 create function number_key(number text) returns text
 language sql immutable strict parallel safe
-return upper(regexp_replace(normalize(number, nfkc), '[[:space:][:punct:]]', '', 'g'));
+return nullif(upper(regexp_replace(normalize(number, nfkc), '[^[:alnum:]]', '', 'g')), '');
 create index on credentials (number_key(number));
 `;
