@@ -9,7 +9,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShareIcon from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { Card, IconButton, Row } from '@/components/atoms';
+import { Card, IconButton, Pill, Row } from '@/components/atoms';
 import { EmptyState, Fact, ListRow, Stat } from '@/components/molecules';
 import { ListPage } from '@/components/templates';
 import { requestOf } from '@/data/request';
