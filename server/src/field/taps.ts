@@ -16,7 +16,7 @@ import { lockTeam } from '../staffing/team';
 
 const FLAGGED_DELAY = 5 * MINUTE;
 
-export interface ReadTap {
+interface ReadTap {
   /** The tap's time, kept between the given floor and its receipt. */
   countsAt: Instant;
   detail: string;

@@ -19,7 +19,7 @@ import { purseOf } from './purse';
 const TIME_TO_OBJECT = 72 * HOUR;
 
 /** Pay that a correction took off, held until the contractor, the clock or a reviewer settles it. */
-export interface Difference {
+interface Difference {
   payment: PaymentRow;
   team: Team;
 }

@@ -30,7 +30,7 @@ export interface Seat<Person extends Holder> {
   startAt: Instant;
 }
 
-export interface Earnings<Person extends Holder> {
+interface Earnings<Person extends Holder> {
   amountCents: number;
   /** Who gets the withheld cents if the correction stands. The rest is refunded. */
   heirs: Record<string, number>;
