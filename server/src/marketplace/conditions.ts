@@ -4,6 +4,7 @@ import type { Instant } from '@cordon/contract/time';
 import type { RawBuilder } from 'kysely';
 import type { JobRow } from '../jobs/tables';
 
+import { skillKey } from '@cordon/contract/fields';
 import { EARTH_RADIUS_KM } from '@cordon/contract/geo';
 import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
 import { TRAVELLING_TYPES } from '@cordon/contract/staffing/eligibility';
@@ -11,12 +12,19 @@ import { sql } from 'kysely';
 
 // What searches and matching ask of a row of `directory`.
 
+const PLACES = sql.join(PLACE_STATUSES.map((status) => sql.lit(status)));
+
 export type Condition = RawBuilder<boolean>;
 export type Needs = Pick<JobRow, 'endAt' | 'jurisdiction' | 'startAt'>;
 
+// As a subquery it is worked out once, and not for each row.
+function onGlobe({ lat, lng }: Geo): RawBuilder<unknown> {
+  return sql`(select globe_point(${lat}, ${lng}))`;
+}
+
 /** The straight line through the unit sphere, which is what the index measures. */
-export function chordTo({ lat, lng }: Geo): RawBuilder<number> {
-  return sql`(home <-> globe_point(${lat}, ${lng}))`;
+export function chordTo(point: Geo): RawBuilder<number> {
+  return sql`(home <-> ${onGlobe(point)})`;
 }
 
 export function chordOf(km: number): number {
@@ -30,7 +38,7 @@ export function kmOf(chord: null | number): null | number {
 
 export function livesWithin(km: number, point: Geo): Condition {
   const chord = chordOf(km);
-  return sql`home <@ cube_enlarge(globe_point(${point.lat}, ${point.lng}), ${chord}, 3)
+  return sql`home <@ cube_enlarge(${onGlobe(point)}, ${chord}, 3)
     and ${chordTo(point)} <= ${chord}`;
 }
 
@@ -40,24 +48,33 @@ export function licensedPast(
   jurisdiction?: null | string,
 ): Condition {
   const key = jurisdiction ? `${type}:${jurisdiction}` : type;
-  return sql`lapses -> ${key}::text > ${String(Date.parse(instant))}::jsonb`;
+  // The first test adds nothing but the choice of that license's own index.
+  return sql`lapses ? ${sql.lit(type)} and lapses -> ${key}::text > ${String(Date.parse(instant))}::jsonb`;
 }
 
-export function eligibleAndFree(
+export function eligibleFor(
   requiredTypes: RequirableType[],
-  { endAt, jurisdiction, startAt }: Needs,
-): Condition[] {
-  return [
-    ...requiredTypes.map((type) =>
+  { endAt, jurisdiction }: Needs,
+): Condition {
+  return allOf(
+    requiredTypes.map((type) =>
       licensedPast(endAt, type, TRAVELLING_TYPES.includes(type) ? null : jurisdiction),
     ),
-    sql`not exists (
-      select from assignments
-      where member_id = directory.id
-        and status in (${sql.join(PLACE_STATUSES.map((status) => sql.lit(status)))})
-        and tstzrange(start_at, end_at) && tstzrange(${startAt}, ${endAt})
-    )`,
-  ];
+  );
+}
+
+/** The offset keeps this a look-up for each person, never a join with everyone booked at that time. */
+export function freeFor({ endAt, startAt }: Needs): Condition {
+  return sql`not exists (
+    select from assignments
+    where member_id = directory.id and status in (${PLACES})
+      and tstzrange(start_at, end_at) && tstzrange(${startAt}, ${endAt})
+    offset 0
+  )`;
+}
+
+export function skilledIn(skills: string[]): Condition {
+  return sql`skill_keys @> ${skills.map(skillKey)}`;
 }
 
 export function trustedBy(orgId: null | string): Condition {

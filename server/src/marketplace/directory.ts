@@ -9,7 +9,7 @@ import type { Condition } from './conditions';
 import type { MarketplaceTables } from './tables';
 
 import { licenseType } from '@cordon/contract/credentials/licenses';
-import { id, skillKey } from '@cordon/contract/fields';
+import { id } from '@cordon/contract/fields';
 import { sql } from 'kysely';
 
 import { readCursor, toPage } from '../database/paging';
@@ -18,10 +18,12 @@ import {
   allOf,
   asksAtMost,
   chordTo,
-  eligibleAndFree,
+  eligibleFor,
+  freeFor,
   kmOf,
   licensedPast,
   livesWithin,
+  skilledIn,
   trustedBy,
 } from './conditions';
 
@@ -43,7 +45,7 @@ export async function searchDirectory(
   const matching = allOf([
     ...narrowedBy,
     license && licensedPast(now, license),
-    skill !== undefined && sql`skill_keys @> array[${skillKey(skill)}]`,
+    skill !== undefined && skilledIn([skill]),
     maxRate !== undefined && asksAtMost(maxRate),
     trusted && trustedBy(operator.orgId),
     point && withinKm !== undefined && livesWithin(withinKm, point),
@@ -56,11 +58,12 @@ export async function searchDirectory(
   // An index gives the order by distance but cannot break its ties, so the outer query does.
   const { rows } = await sql<Row>`
     select id, name, region, skills, hourly_rate, rating, completed_deployments, lapses,
-      ${point ? order : sql`null`} as chord, ${trustedBy(operator.orgId)} as trusted
+      ${point ? sql`rank` : sql`null`} as chord, ${trustedBy(operator.orgId)} as trusted
     from (
-      select * from directory where ${matching} order by ${order} fetch first ${sql.lit(limit + 1)} rows with ties
+      select *, ${order} as rank from directory where ${matching}
+      order by rank fetch first ${sql.lit(limit + 1)} rows with ties
     ) as directory
-    order by ${order}, id limit ${limit + 1}`.execute(db);
+    order by rank, id limit ${sql.lit(limit + 1)}`.execute(db);
   const page = toPage(rows, limit, (row) => row.id);
   return { ...page, items: page.items.map((row) => presentEntry(row, now)) };
 }
@@ -73,13 +76,10 @@ export async function listCandidates(
   now: Instant,
 ): Promise<Page<DirectoryEntry>> {
   const team = await readOwnTeam(db, operator, await jobIdOf(db, 'roles', roleId));
-  return searchDirectory(
-    db,
-    operator,
-    search,
-    now,
-    eligibleAndFree(roleOf(team, roleId).requiredTypes, team.job),
-  );
+  return searchDirectory(db, operator, search, now, [
+    eligibleFor(roleOf(team, roleId).requiredTypes, team.job),
+    freeFor(team.job),
+  ]);
 }
 
 function presentEntry(row: Row, now: Instant): DirectoryEntry {

@@ -1,4 +1,22 @@
-export const createMarketplace = String.raw`
+const LICENSES = [
+  'armed',
+  'unarmed',
+  'executive_protection',
+  'first_aid',
+  'firearms',
+  'driver',
+  'other',
+];
+
+// A search for a rare license then reads only the few rows that have it.
+function forEachLicense(index: string, licenses: string): string {
+  return LICENSES.map((type) => `create index on ${index} where ${licenses} ? '${type}';`).join('');
+}
+
+// The marketplace walks this in order, and skips what is far away or over without leaving it.
+const BY_START = 'start_at, id, grid_lat, grid_lng, end_at';
+
+export const createMarketplace = `
 create extension if not exists cube;
 
 create table applications (
@@ -39,41 +57,80 @@ create table directory (
   skills json not null
 );
 create index on directory using gist (home);
+${forEachLicense('directory using gist (home)', 'lapses')}
 create index on directory (name, id);
+${forEachLicense('directory (name, id)', 'lapses')}
 create index on directory using gin (skill_keys);
 
-create function relist(member uuid) returns void language plpgsql as $$
+create view directory_source as
+  select id, hourly_rate, completed_deployments, rating, home_point(home_lat, home_lng, id),
+    coalesce(lapses, '{}') as lapses, skill_keys, name, region, to_json(skills) as skills
+  from members, lateral (
+    select jsonb_object_agg(key, lapse) as lapses from (
+      select key, (extract(epoch from max(lapses_at)) * 1000)::bigint as lapse
+      from credentials, unnest(case when credentials.status = 'verified' then array[
+        type, type || ':' || left(jurisdiction, 2), type || ':' || jurisdiction
+      ] end) as key
+      where member_id = members.id and key is not null
+      group by key
+    ) as license
+  ) as licenses
+  where role = 'contractor' and status = 'active';
+
+create function relist_member() returns trigger language plpgsql as $$
+declare
+  member uuid = to_jsonb(new) ->> tg_argv[0];
 begin
   delete from directory where id = member;
-  insert into directory
-  select id, hourly_rate, completed_deployments, rating, home_point(home_lat, home_lng, id),
-    coalesce((
-      select jsonb_object_agg(key, lapse) from (
-        select key, (extract(epoch from max(lapses_at)) * 1000)::bigint as lapse
-        from credentials, unnest(array[
-          type, type || ':' || left(jurisdiction, 2), type || ':' || jurisdiction
-        ]) as key
-        where member_id = member and credentials.status = 'verified' and key is not null
-        group by key
-      ) as licenses
-    ), '{}'),
-    skill_keys, name, region, to_json(skills)
-  from members where id = member and role = 'contractor' and status = 'active';
-end $$;
-
-create function relist_changed() returns trigger language plpgsql as $$
-begin
-  perform relist((to_jsonb(new) ->> tg_argv[0])::uuid);
+  insert into directory select * from directory_source where id = member;
   return null;
 end $$;
 create trigger relist after insert or update on members
-  for each row execute function relist_changed('id');
+  for each row execute function relist_member('id');
 create trigger relist after insert or update on credentials
-  for each row execute function relist_changed('member_id');
+  for each row execute function relist_member('member_id');
 
--- The marketplace walks these in order, and tests the distance without leaving the index.
-create index on jobs (start_at, id) include (grid_lat, grid_lng, end_at)
-  where status = 'open' and reach <> 'trusted_only';
-create index on jobs (type, start_at, id) include (grid_lat, grid_lng, end_at)
-  where status = 'open' and reach <> 'trusted_only';
+create function instant(at timestamptz) returns text language sql stable
+return to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+create view listing_source as
+  select id, org_id, type, start_at, end_at, grid_lat, grid_lng, finished_at,
+    (status = 'open' and reach <> 'trusted_only') is true as listed,
+    to_jsonb(array(select unnest(required_types) from roles where job_id = jobs.id)) as licenses,
+    (select to_json(card) from (
+      select id, org_id "orgId", type, title, description, lat, lng, grid_lat "gridLat",
+        grid_lng "gridLng", address, city, time_zone "timeZone", jurisdiction,
+        rate_cents "rateCents", standby_cents "standbyCents", post_radius_m "postRadiusM",
+        welfare_check_minutes "welfareCheckMinutes", reach, detail_id "detailId", status,
+        created_by "createdBy", instant(start_at) "startAt", instant(end_at) "endAt",
+        instant(confirmed_at) "confirmedAt",
+        (select name from organizations where id = org_id) "organizationName",
+        array(select to_json(role) from (
+          select id, job_id "jobId", name, detail_type "detailType", count,
+            required_types "requiredTypes", skills, rate_cents "rateCents"
+          from roles where job_id = jobs.id order by position
+        ) as role) as roles
+    ) as card) as card
+  from jobs;
+
+-- One row for each job on the marketplace, with its card ready made. Triggers keep it.
+create table listings (like listing_source, primary key (id));
+create index on listings (${BY_START});
+create index on listings (type, ${BY_START});
+${forEachLicense(`listings (${BY_START}, type)`, 'licenses')}
+
+create function relist_job() returns trigger language plpgsql as $$
+declare
+  job uuid = coalesce(to_jsonb(new), to_jsonb(old)) ->> tg_argv[0];
+begin
+  delete from listings where id = job;
+  insert into listings select * from listing_source where id = job and listed;
+  return null;
+end $$;
+create trigger list after insert on jobs
+  for each row when (new.status = 'open') execute function relist_job('id');
+create trigger relist after update on jobs
+  for each row when ('open' in (old.status, new.status)) execute function relist_job('id');
+create trigger relist after insert or update or delete on roles
+  for each row execute function relist_job('job_id');
 `;
