@@ -10,7 +10,7 @@ import { Refusal } from '../Refusal';
 import { FailurePage } from './pages/FailurePage';
 import { COOKIES, CurrentVisit, visitOf } from './visit';
 
-export interface ConsolePage<Shown> {
+interface ConsolePage<Shown> {
   path: string;
   read(visit: Visit): Promise<Shown> | Shown;
   /** Takes the page's forms. If it refuses, the page is shown again with what was typed. */

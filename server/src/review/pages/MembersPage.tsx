@@ -3,20 +3,15 @@ import type { ReactElement } from 'react';
 import type { Person } from '../people';
 
 import { StatusPill } from '../components/blocks';
-import { Frame, Keys } from '../components/Frame';
+import { Keys } from '../components/Frame';
+import { ListFrame } from '../components/ListFrame';
 import { Choice, Empty, NextPage, Row, SearchForm } from '../components/lists';
 import { ROLE_NAMES, STANDING_NAMES } from '../components/names';
 import { link } from '../links';
 
 export function MembersPage(page: Page<Person>): ReactElement {
   return (
-    <Frame title="Members">
-      <div className="title">
-        <div>
-          <h1>Members</h1>
-          <small>Newest first</small>
-        </div>
-      </div>
+    <ListFrame order="Newest first" title="Members">
       <SearchForm>
         <Choice filter="role" options={ROLE_NAMES} />
         <Choice filter="status" options={STANDING_NAMES} />
@@ -44,6 +39,6 @@ export function MembersPage(page: Page<Person>): ReactElement {
       )}
       <NextPage of={page} path="/members" />
       <Keys of={{ K: 'Search' }} />
-    </Frame>
+    </ListFrame>
   );
 }

@@ -6,7 +6,8 @@ import { licenseNames } from '@cordon/contract/credentials/licenses';
 import { DAY, elapsed } from '@cordon/contract/time';
 import { formatNumber, formatWait } from '@cordon/contract/wording';
 
-import { Frame, Keys } from '../components/Frame';
+import { Keys } from '../components/Frame';
+import { ListFrame } from '../components/ListFrame';
 import { Choice, Empty, NextPage, Row, SearchForm } from '../components/lists';
 import { link, tray as trays } from '../links';
 import { useVisit } from '../visit';
@@ -25,19 +26,13 @@ export function QueuePage(queue: Queue): ReactElement {
   const { license, search, tray } = useVisit().filters;
   const filters = { license, search, tray };
   const hasItems = queue.items.length > 0;
+  const start = (
+    <a accessKey="n" className="button" href={link('/next', filters)}>
+      Start reviewing
+    </a>
+  );
   return (
-    <Frame title="Queue">
-      <div className="title">
-        <div>
-          <h1>Queue</h1>
-          <small>Oldest first</small>
-        </div>
-        {hasItems && (
-          <a accessKey="n" className="button" href={link('/next', filters)}>
-            Start reviewing
-          </a>
-        )}
-      </div>
+    <ListFrame action={hasItems && start} order="Oldest first" title="Queue">
       <SearchForm>
         {tray && <input name="tray" type="hidden" value={tray} />}
         <Choice filter="license" options={licenseNames} />
@@ -54,7 +49,7 @@ export function QueuePage(queue: Queue): ReactElement {
       )}
       <NextPage of={queue} path="" />
       <Keys of={{ N: hasItems && 'Start', K: 'Search' }} />
-    </Frame>
+    </ListFrame>
   );
 }
 
