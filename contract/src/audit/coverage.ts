@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { stamp } from '../fields';
 import { sum } from '../payments/quote';
 import { assignmentSchema } from '../staffing/assignment';
-import { elapsed } from '../time';
+import { elapsed, MINUTE } from '../time';
 import { formatDuration } from '../wording';
 import { licenseProofSchema } from './licenseProof';
 
@@ -66,11 +66,14 @@ export function lengthOf(stretches: Stretch[]): number {
   return sum(stretches.map(({ from, to }) => elapsed(from, to)));
 }
 
-/** "7 h 15 min covered · 45 min uncovered" */
+/** "7 h 15 min covered · 45 min uncovered", each to the nearest minute so that they add up. */
 export function coverageTotals(stretches: Stretch[]): string {
   const covered = lengthOf(stretches.filter(isCovered));
   const totals = Object.entries({ covered, uncovered: lengthOf(stretches) - covered })
     .filter(([, length]) => length > 0)
-    .map(([name, length]) => `${formatDuration(length)} ${name}`);
+    .map(
+      ([name, length]) =>
+        `${formatDuration(length < MINUTE ? length : length + MINUTE / 2)} ${name}`,
+    );
   return totals.join(' · ') || 'The shift has not run';
 }

@@ -10,6 +10,9 @@ import { Column, IconDisc, Row, Text, Touchable } from '@/components/atoms';
 
 import { eventLook } from './eventLook';
 
+// Cordon's own answer to what the actor did, which it would mislead to put their name to.
+const CONSEQUENCES = /^(assignment\.activated|job\.active|role\.)/;
+
 interface Props {
   event: AuditEvent;
   next?: AuditEvent;
@@ -21,12 +24,11 @@ interface Props {
 /** A day's rows join into one card. A clock change starts a new one, under the zone's new name. */
 export function EventRow({ event, next, onPress, previous, timeZone }: Props): ReactElement {
   const { colors } = useTheme();
-  const { actorId, actorName, at, detail, summary } = event;
+  const { at, summary } = event;
   const [dayBefore, day, dayAfter] = [previous, event, next].map(
     (each) => each && formatInZone(each.at, timeZone, 'ccc, LLL d, yyyy · ZZZZ'),
   );
-  const byline = actorId && !(summary + detail).includes(actorName) && `By ${actorName}`;
-  const caption = [detail, byline].filter(Boolean).join(' · ');
+  const caption = captionOf(event);
   return (
     <>
       {day !== dayBefore && (
@@ -59,6 +61,13 @@ export function EventRow({ event, next, onPress, previous, timeZone }: Props): R
       </View>
     </>
   );
+}
+
+function captionOf({ actorId, actorName, detail, summary, type }: AuditEvent): string {
+  if (!actorId || CONSEQUENCES.test(type) || (summary + detail).includes(actorName)) {
+    return detail;
+  }
+  return detail ? `${detail} · by ${actorName}` : `By ${actorName}`;
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,9 @@ import type { OnPost } from '@cordon/contract/audit/coverage';
 import type { Instant } from '@cordon/contract/time';
 import type { ReactElement } from 'react';
 
-import { isCovered } from '@cordon/contract/audit/coverage';
 import { earliest, MINUTE, plus } from '@cordon/contract/time';
 import { fromWallClock, toWallClock } from '@cordon/contract/wallClock';
-import { counted, formatInZone } from '@cordon/contract/wording';
+import { formatInZone } from '@cordon/contract/wording';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -23,10 +22,9 @@ interface Props {
   onPick(at: Instant): void;
 }
 
-export function MomentPicker({ moment: { at, seats, timeZone }, onPick }: Props): ReactElement {
+export function MomentPicker({ moment: { at, timeZone }, onPick }: Props): ReactElement {
   const { clock } = useRuntime();
   const [picking, setPicking] = useState(false);
-  const covered = seats.filter(isCovered).length;
 
   function pick(wanted: Instant): void {
     const now = clock.now();
@@ -61,21 +59,18 @@ export function MomentPicker({ moment: { at, seats, timeZone }, onPick }: Props)
         </Row>
         <Button
           icon={Calendar}
-          label="Pick a moment"
+          label="Pick a time at the site"
           onPress={() => setPicking(true)}
           variant="outline"
         />
       </Card>
-      <Text role="heading" variant="overline">
-        {covered} of {counted(seats.length, 'seat')} covered then
-      </Text>
       {picking && (
         <DateSheet
           initial={toWallClock(at, timeZone)}
           mode="datetime"
           onClose={() => setPicking(false)}
           onPick={(wallClock) => pick(fromWallClock(wallClock, timeZone))}
-          title="Time at the site"
+          title="Pick a time at the site"
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { licenseNames } from '@cordon/contract/credentials/licenses';
 import { positionName } from '@cordon/contract/staffing/assignment';
 import { formatCalendarDate, formatInZone } from '@cordon/contract/wording';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Calendar from 'lucide-react-native/icons/calendar';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LogIn from 'lucide-react-native/icons/log-in';
 
@@ -46,7 +47,7 @@ export function SeatCard({
       {holder?.checkedInAt && holder.checkInMethod ? (
         <Fact
           icon={LogIn}
-          text={`${checkInNames[holder.checkInMethod]}, ${formatInZone(holder.checkedInAt, timeZone, 'LLL d, h:mm a')}`}
+          text={`${formatInZone(holder.checkedInAt, timeZone, 'LLL d, h:mm a')} · ${checkInNames[holder.checkInMethod]}`}
         />
       ) : null}
       {holder?.licenses.map((license) => (
@@ -58,14 +59,14 @@ export function SeatCard({
 
 function License({ license, timeZone }: { license: LicenseProof; timeZone: string }): ReactElement {
   const { authority, expiresAt, jurisdiction, number, reviewedAt, reviewerName, type } = license;
-  const issuer = jurisdiction ? `${authority} (${jurisdiction})` : authority;
   return (
     <Column gap="sm">
       <Divider />
       <Text variant="strong">
         {licenseNames[type]} · No. {number}
       </Text>
-      <Fact icon={IdCard} text={`${issuer}, valid through ${formatCalendarDate(expiresAt)}`} />
+      <Fact icon={IdCard} text={jurisdiction ? `${authority} (${jurisdiction})` : authority} />
+      <Fact icon={Calendar} text={`Valid through ${formatCalendarDate(expiresAt)}`} />
       {reviewedAt ? (
         <Fact
           icon={BadgeCheck}

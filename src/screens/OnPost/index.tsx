@@ -1,8 +1,12 @@
+import type { OnPost } from '@cordon/contract/audit/coverage';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { isCovered } from '@cordon/contract/audit/coverage';
+import { counted } from '@cordon/contract/wording';
 import { useState } from 'react';
 
+import { Text } from '@/components/atoms';
 import { QueryPage } from '@/components/templates';
 import { useOnPost } from '@/hooks/audit';
 
@@ -16,6 +20,9 @@ export function OnPostScreen({ route }: ScreenProps<'OnPost'>): ReactElement {
       {(moment) => (
         <>
           <MomentPicker moment={moment} onPick={setAt} />
+          <Text role="heading" variant="overline">
+            {headlineOf(moment)}
+          </Text>
           {moment.seats.map((seat) => (
             <SeatCard key={`${seat.roleId} ${seat.seat}`} moment={moment} seat={seat} />
           ))}
@@ -23,4 +30,11 @@ export function OnPostScreen({ route }: ScreenProps<'OnPost'>): ReactElement {
       )}
     </QueryPage>
   );
+}
+
+function headlineOf({ at, endAt, seats, startAt }: OnPost): string {
+  if (at < startAt || at >= endAt) {
+    return at < startAt ? 'Before the shift' : 'After the shift';
+  }
+  return `${seats.filter(isCovered).length} of ${counted(seats.length, 'seat')} covered then`;
 }

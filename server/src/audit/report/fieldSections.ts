@@ -122,7 +122,7 @@ export function standbyPay(report: Report): Section {
 
 export function eventList(title: string, { when }: Report, events: AuditEvent[]): Section {
   return {
-    columns: { 'No.': 1.2, Time: 4.4, Event: 10, By: 3.6 },
+    columns: { 'No.': 1.2, Time: 4.4, Event: 10, 'Caused by': 3.6 },
     rows: events.map(({ actorName, at, detail, seq, summary }) => () => [
       String(seq),
       when(at, 'h:mm:ss'),
