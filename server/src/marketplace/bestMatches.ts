@@ -80,7 +80,7 @@ export async function bestMatches(
   // Each step reads more people than the last, and in a city the first or the second is enough.
   const inFirstBand = [asksAtMost(rateCents), livesWithin(BAND_KM, job)];
   const band = sql`width_bucket(${chordTo(job)}, ${BAND_EDGES}::float8[])`;
-  await addBest([...inFirstBand, skilledIn(skills)]);
+  await addBest([skilledIn(skills), ...inFirstBand]);
   await addBest([...inFirstBand, sql`not ${skilledIn(skills)}`], skillsLacking);
   await addBest([...inReach, sql`${chordTo(job)} > ${chordOf(BAND_KM)}`], band, skillsLacking);
   return matches;

@@ -9,7 +9,7 @@ import type { Condition } from './conditions';
 import type { MarketplaceTables } from './tables';
 
 import { licenseType } from '@cordon/contract/credentials/licenses';
-import { id } from '@cordon/contract/fields';
+import { id, skillKey } from '@cordon/contract/fields';
 import { sql } from 'kysely';
 
 import { readCursor, toPage } from '../database/paging';
@@ -28,6 +28,7 @@ import {
 } from './conditions';
 
 const DISTANCE_STEP_KM = 5;
+const FEW = sql.lit(500);
 
 type Row = MarketplaceTables['directory'] & { chord: null | number; trusted: boolean };
 
@@ -43,10 +44,10 @@ export async function searchDirectory(
   // The cursor is only an id: an exact distance in it would give the home pin away.
   const lastId = readCursor(id, cursor);
   const matching = allOf([
-    ...narrowedBy,
-    license && licensedPast(now, license),
-    skill !== undefined && skilledIn([skill]),
     maxRate !== undefined && asksAtMost(maxRate),
+    skill !== undefined && (await holdersOf(db, skill)),
+    license && licensedPast(now, license),
+    ...narrowedBy,
     trusted && trustedBy(operator.orgId),
     point && withinKm !== undefined && livesWithin(withinKm, point),
     lastId !== undefined &&
@@ -80,6 +81,19 @@ export async function listCandidates(
     eligibleFor(roleOf(team, roleId).requiredTypes, team.job),
     freeFor(team.job),
   ]);
+}
+
+/** The few who have a rare skill are named, since a walk would pass everyone else to find them. */
+async function holdersOf(db: Database, skill: string): Promise<Condition> {
+  const { rows } = await sql<{ ids: null | string[] }>`
+    select array_agg(id) as ids
+    from (select id from directory_skills where key = ${skillKey(skill)} order by id limit ${FEW}) as first
+    having count(*) < ${FEW}`.execute(db);
+  const [few] = rows;
+  if (!few) {
+    return skilledIn([skill]);
+  }
+  return few.ids ? sql`id = any(${few.ids})` : sql`false`;
 }
 
 function presentEntry(row: Row, now: Instant): DirectoryEntry {

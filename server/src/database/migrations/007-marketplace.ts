@@ -60,7 +60,8 @@ create index on directory using gist (home);
 ${forEachLicense('directory using gist (home)', 'lapses')}
 create index on directory (name, id);
 ${forEachLicense('directory (name, id)', 'lapses')}
-create index on directory using gin (skill_keys);
+
+create table directory_skills (key text collate "C", id uuid, primary key (key, id));
 
 create view directory_source as
   select id, hourly_rate, completed_deployments, rating, home_point(home_lat, home_lng, id),
@@ -80,9 +81,12 @@ create view directory_source as
 create function relist_member() returns trigger language plpgsql as $$
 declare
   member uuid = to_jsonb(new) ->> tg_argv[0];
+  keys text[];
 begin
-  delete from directory where id = member;
-  insert into directory select * from directory_source where id = member;
+  delete from directory where id = member returning skill_keys into keys;
+  delete from directory_skills where key = any(keys) and id = member;
+  insert into directory select * from directory_source where id = member returning skill_keys into keys;
+  insert into directory_skills select distinct unnest(keys), member;
   return null;
 end $$;
 create trigger relist after insert or update on members
