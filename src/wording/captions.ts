@@ -36,9 +36,12 @@ export function basisOf({
 }
 
 /** Their position and, from the ready check until check-in, whether they have answered it. */
-export function standingOf(assignment: Assignment): string {
-  const { checkedInAt, readyAskedAt, readyAt } = assignment;
-  const asked = readyAskedAt && !checkedInAt && holdsPlace(assignment);
+export function standingOf(assignment: Assignment, started = false): string {
+  const { checkedInAt, readyAskedAt, readyAt, status } = assignment;
+  if (status === 'offered') {
+    return `Offered as ${positionName(assignment).toLowerCase()}`;
+  }
+  const asked = readyAskedAt && !checkedInAt && !started && holdsPlace(assignment);
   return [positionName(assignment), asked && (readyAt ? 'ready' : 'has not said ready')]
     .filter(Boolean)
     .join(' · ');

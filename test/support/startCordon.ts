@@ -48,6 +48,7 @@ export async function startCordon({ parts = {}, ...clockOptions } = {}) {
     moveTo,
     processor,
     pushes,
+    reviewer: { id: randomUUID(), name: 'Priya Raman' },
     server,
     async stop() {
       await server.stop();

@@ -55,7 +55,10 @@ export function DutyRow({ alert, job, onFocus, place }: Props): ReactElement {
       >
         <ListRow
           leading={<Avatar name={memberName} />}
-          subtitle={[attendanceOf(place, job), position && `seen ${formatAge(position.at, now)}`]
+          subtitle={[
+            attendanceOf(place, job, now),
+            position && `seen ${formatAge(position.at, now)}`,
+          ]
             .filter(Boolean)
             .join(' · ')}
           title={memberName}
@@ -86,7 +89,7 @@ export function DutyRow({ alert, job, onFocus, place }: Props): ReactElement {
   );
 }
 
-function attendanceOf(place: Assignment, job: Job): string {
+function attendanceOf(place: Assignment, job: Job, now: Instant): string {
   const { checkedInAt, checkInDistanceM, checkInDueAt, checkInMethod, endedAt, leftPostAt } = place;
   const clockOf = (instant: Instant): string => formatClock(instant, job.timeZone);
   if (endedAt) {
@@ -108,5 +111,6 @@ function attendanceOf(place: Assignment, job: Job): string {
     };
     return `In ${clockOf(checkedInAt)}, ${how[checkInMethod]}`;
   }
-  return checkInDueAt ? `${standingOf(place)} · due ${clockOf(checkInDueAt)}` : standingOf(place);
+  const standing = standingOf(place, now >= job.startAt);
+  return checkInDueAt ? `${standing} · due ${clockOf(checkInDueAt)}` : standing;
 }

@@ -38,7 +38,9 @@ export function RoleTeam({ job, role }: Props): ReactElement {
     ...backups,
     ...assignments.filter(({ acceptedAt, endedAt }) => acceptedAt && endedAt),
     ...picked,
-    ...offers.filter((offer) => !picked.includes(offer)).slice(0, OFFERS_SHOWN),
+    ...offers
+      .filter((offer) => !picked.includes(offer))
+      .slice(0, coverageGap(role, assignments) ? OFFERS_SHOWN : 0),
   ];
   const rest = assignments.filter(
     (assignment) => !first.includes(assignment) && assignment.endReason !== 'replaced',
