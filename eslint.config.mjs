@@ -32,7 +32,7 @@ const zones = [
 ];
 
 export default defineConfig(
-  { ignores: ['android', 'ios', '**/dist', 'build', 'screens', 'vendor'] },
+  { ignores: ['android', 'ios', '**/dist', '**/build', 'screens', 'vendor'] },
   typescript.configs.strict,
   {
     plugins: { import: importPlugin, perfectionist, unicorn },

@@ -8,6 +8,7 @@ import type { Write, WriteOf } from '../useWrite';
 import { MINUTE } from '@cordon/contract/time';
 import { useQuery } from '@tanstack/react-query';
 
+import { findListing } from '@/data/findListing';
 import { keys } from '@/data/keys';
 import { jobQuery } from '@/data/queries';
 import * as service from '@/data/services/jobs';
@@ -17,7 +18,14 @@ import { useRuntime } from '../useRuntime';
 import { useWrite } from '../useWrite';
 
 export function useJob(id: string): Read<Job> {
-  return useQuery(jobQuery(useRuntime().http, id));
+  const { http, queries } = useRuntime();
+  // What the marketplace already holds opens at once, and offline too.
+  const listed = (): ReturnType<typeof findListing> => findListing(queries, id);
+  return useQuery({
+    ...jobQuery(http, id),
+    initialData: () => listed()?.job,
+    initialDataUpdatedAt: () => listed()?.readAt,
+  });
 }
 
 export function useDeployments(stage?: Stage): PagedRead<Job> {

@@ -92,7 +92,7 @@ export function UnsentBubble({ item }: { item: OutboxItem }): ReactElement {
       <Bubble location={location} note={item.refusal ? 'Failed' : 'Sending…'} text={text}>
         {upload && (
           <Image
-            alt="Your photo"
+            accessibilityLabel="Your photo"
             cachePolicy="none"
             source={{ uri: upload.photo.uri }}
             style={styles.thumbnail}

@@ -29,7 +29,7 @@ export function DocumentField<Typed extends FieldValues, Parsed>({
     <Field error={fieldState.error?.message} hint={hint} label={label}>
       {photo && (
         <Image
-          alt="The chosen photo"
+          accessibilityLabel="The chosen photo"
           cachePolicy="none"
           contentFit="contain"
           source={{ uri: photo.uri }}

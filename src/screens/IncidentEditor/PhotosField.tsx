@@ -30,7 +30,7 @@ export function PhotosField<Typed extends FieldValues, Parsed>({
         {photos.map((photo, index) => (
           <Row gap="none" key={index}>
             <Image
-              alt={`Photo ${index + 1}`}
+              accessibilityLabel={`Photo ${index + 1}`}
               cachePolicy="none"
               source={{ uri: photo.uri }}
               style={styles.thumbnail}

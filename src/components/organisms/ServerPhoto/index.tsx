@@ -17,7 +17,7 @@ export function ServerPhoto({ label, path, ...image }: Props): ReactElement {
   return (
     <Image
       {...image}
-      alt={label}
+      accessibilityLabel={label}
       // Never on disk, where it would outlast a sign-out.
       cachePolicy="memory"
       recyclingKey={path}
