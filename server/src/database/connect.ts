@@ -7,7 +7,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 
 import { Dialect } from './dialect';
-import { preparing } from './preparing';
+import { shareReads } from './shareReads';
 
 const CONNECT_TIMEOUT = 5 * SECOND;
 // A connection keeps its plans, and one made for a small table must not outlive its growth.
@@ -39,6 +39,7 @@ export function connect(
     maxLifetimeSeconds: LIFETIME_SECONDS,
     min: 1,
     options: SESSION.map((setting) => `-c ${setting}`).join(' '),
+    pipeline: true,
     types,
     ...options,
   });
@@ -46,7 +47,7 @@ export function connect(
   const report = (error: Error): void => log.warn({ err: error }, 'database connection lost');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
 
-  return { db: new Kysely<Tables>({ dialect: new Dialect({ pool: preparing(pool) }) }), pool };
+  return { db: new Kysely<Tables>({ dialect: new Dialect({ pool: shareReads(pool) }) }), pool };
 }
 
 /** "2027-03-01 17:00:00.5+00" is nearly an instant already, and a `Date` costs ten times as much. */

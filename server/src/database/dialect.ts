@@ -16,10 +16,16 @@ class Compiler extends PostgresQueryCompiler {
   /** A list goes as one array, so that one statement serves any length, an empty list too. */
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const { leftOperand, operator, rightOperand: list } = node;
-    if (OperatorNode.is(operator) && operator.operator === 'in' && PrimitiveValueListNode.is(list)) {
+    if (
+      OperatorNode.is(operator) &&
+      operator.operator === 'in' &&
+      PrimitiveValueListNode.is(list)
+    ) {
       this.visitNode(leftOperand);
-      this.append(' = any(');
-      this.appendValue(list.values);
+      // PostgreSQL expects ten items in an array, so it would plan a list of one anew each time.
+      const single = list.values.length === 1;
+      this.append(single ? ' = (' : ' = any(');
+      this.appendValue(single ? list.values[0] : list.values);
       this.append(')');
     } else {
       super.visitBinaryOperation(node);

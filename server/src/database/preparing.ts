@@ -1,5 +1,4 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type { DatabaseError, FieldDef, Pool, PoolClient } from 'pg';
+import type { DatabaseError, FieldDef, PoolClient } from 'pg';
 
 // Bounds what a connection keeps in PostgreSQL's memory. The rest run unprepared.
 const MAX_STATEMENTS = 400;
@@ -7,53 +6,46 @@ const MAX_PARAMETERS = 200;
 // What a prepared `select *` fails with once a newer release has added a column.
 const COLUMNS_CHANGED = '0A000';
 
-type RowReader = (values: unknown[]) => Record<string, unknown>;
+type RowReader = (values: unknown[]) => unknown;
 
 interface Statement {
   name?: string;
   read?: RowReader;
 }
 
-/** The pool as Kysely uses it: a connection parses each statement once, and rows are camelCase. */
-export function preparing(pool: Pool): PostgresPool {
-  const known = new WeakMap<PoolClient, PostgresPoolClient>();
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const connection = known.get(client) ?? preparingClient(client);
-      known.set(client, connection);
-      return connection;
-    },
-    end: () => pool.end(),
-  };
+export interface Outcome<Row = unknown> {
+  command: string;
+  rowCount: null | number;
+  rows: Row[];
 }
 
-function preparingClient(client: PoolClient): PostgresPoolClient {
-  const prepared = new Map<string, Statement>();
-  let outdated = false;
+const preparedOn = new WeakMap<PoolClient, Map<string, Statement>>();
+let named = 0;
 
-  async function query(text: string, values: unknown[]): Promise<unknown> {
-    const statement = prepared.get(text) ?? {};
-    // Text without parameters can be a whole script, which cannot be prepared and has no rows.
-    const preparable = values.length > 0 && values.length <= MAX_PARAMETERS;
-    if (!statement.name && preparable && prepared.size < MAX_STATEMENTS) {
-      statement.name = `statement-${prepared.size}`;
-      prepared.set(text, statement);
-    }
-    try {
-      const result = await client.query({ name: statement.name, rowMode: 'array', text, values });
-      const { command, fields = [], rowCount, rows = [] } = result;
-      return { command, rowCount, rows: rows.map((statement.read ??= readerOf(fields))) };
-    } catch (error) {
-      outdated ||= (error as DatabaseError).code === COLUMNS_CHANGED;
-      throw error;
-    }
+/** A connection parses each statement only once. Rows come back with camelCase keys. */
+export async function runPrepared(
+  client: PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<Outcome> {
+  const prepared = preparedOn.get(client) ?? new Map<string, Statement>();
+  const statement = prepared.get(text) ?? {};
+  // Text without parameters can be a whole script, which cannot be prepared and has no rows.
+  const preparable = values.length > 0 && values.length <= MAX_PARAMETERS;
+  if (!statement.name && preparable && prepared.size < MAX_STATEMENTS) {
+    statement.name = `statement-${(named += 1)}`;
+    preparedOn.set(client, prepared.set(text, statement));
   }
-
-  return {
-    query: query as PostgresPoolClient['query'],
-    release: (discard) => client.release(discard || outdated),
-  };
+  try {
+    const result = await client.query({ name: statement.name, rowMode: 'array', text, values });
+    const { command, fields = [], rowCount, rows = [] } = result;
+    return { command, rowCount, rows: rows.map((statement.read ??= readerOf(fields))) };
+  } catch (error) {
+    if ((error as DatabaseError).code === COLUMNS_CHANGED) {
+      prepared.clear();
+    }
+    throw error;
+  }
 }
 
 function readerOf(fields: FieldDef[]): RowReader {

@@ -39,7 +39,7 @@ export function newAlert(origin: Origin & Partial<AlertRow>): AlertRow {
   };
 }
 
-export function unresolvedAlerts(db: Database): Alerts {
+function unresolvedAlerts(db: Database): Alerts {
   return db
     .selectFrom('alerts')
     .selectAll()

@@ -9,13 +9,17 @@ import type { Context } from '../context';
 import type { Change } from '../database/change';
 import type { Database } from '../database/tables';
 
+import { SECOND } from '@cordon/contract/time';
+
 import { admit } from '../accounts/admit';
 import { findSession } from '../accounts/sessions';
 import { runChange, SERVER } from '../database/change';
 import { Refusal } from '../Refusal';
+import { backlog } from './giveWay';
 
-// Past this queue for a connection, more work would only make all of it late, so it is shed.
-const MAX_WAITING_CALLS = 500;
+// Past either of these, more work would only make all of it late, so it is shed.
+const MAX_WAITING_FOR_A_CONNECTION = 500;
+const MAX_BACKLOG = SECOND;
 
 type Caller<Declared extends Call> = Declared extends { access: 'anyone' }
   ? unknown
@@ -51,25 +55,26 @@ export function route<Declared extends Call>(
   handle: (input: Caller<Declared> & Parsed<Declared> & Tools) => Promise<Answer<Declared>>,
 ): Route {
   return selfAdmittingRoute(call, async (request, context, reply) => {
-    if (context.pool.waitingCount > MAX_WAITING_CALLS) {
+    if (context.pool.waitingCount > MAX_WAITING_FOR_A_CONNECTION || backlog() > MAX_BACKLOG) {
       throw new Refusal('try_again');
     }
-    const now = context.clock.now();
-    const session =
-      call.access === 'anyone'
-        ? undefined
-        : admit(await findSession(context.pool, bearerToken(request), now), call.access);
-    const tools: Tools = {
-      transact: (work) => runChange(context, session?.member ?? SERVER, work),
+    const session = await admitCaller(context, request, call);
+    const { body, params, query } = request;
+    const input = {
+      body,
+      member: session?.member,
+      params,
+      query,
+      session,
+      transact: (work: (change: Change) => Promise<unknown>) =>
+        runChange(context, session?.member ?? SERVER, work),
       context,
       db: context.db,
-      now,
+      now: context.clock.now(),
       reply,
       request,
     };
-    const { body, params, query } = request;
-    const input = { body, member: session?.member, params, query, session, ...tools };
-    return handle(input as Caller<Declared> & Parsed<Declared> & typeof input);
+    return handle(input as Caller<Declared> & Parsed<Declared> & Tools & typeof input);
   });
 }
 
@@ -107,8 +112,14 @@ export function selfAdmittingRoute<Declared extends Call>(
     call,
     mount(http, context) {
       http.route({
+        // Whoever may not make the call is told that, and not what else is wrong with it.
+        attachValidation: true,
         handler: (request, reply) =>
-          handle(request as FastifyRequest & Parsed<Declared>, context, reply),
+          request.validationError
+            ? admitCaller(context, request, call).then(() =>
+                Promise.reject(request.validationError),
+              )
+            : handle(request as FastifyRequest & Parsed<Declared>, context, reply),
         method,
         schema: {
           // An upload is read by its handler, once the caller is known.
@@ -121,6 +132,16 @@ export function selfAdmittingRoute<Declared extends Call>(
       });
     },
   };
+}
+
+async function admitCaller(
+  { clock, pool }: Context,
+  request: FastifyRequest,
+  { access }: Call,
+): Promise<Session | undefined> {
+  return access === 'anyone'
+    ? undefined
+    : admit(await findSession(pool, bearerToken(request), clock.now()), access);
 }
 
 export function bearerToken(request: FastifyRequest): string {

@@ -9,6 +9,10 @@ export function sendRefusal(
   reply: FastifyReply,
 ): void {
   const { body, status } = toRefusal(error, request);
+  if (status === 413) {
+    // Fastify would hang up, and a caller who is still sending would see a reset, not the reason.
+    reply.removeHeader('connection');
+  }
   reply.status(status).type('application/json').send(body);
 }
 

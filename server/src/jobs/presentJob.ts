@@ -28,36 +28,31 @@ export async function presentJobs(
   if (teams.length === 0) {
     return [];
   }
-  const reader = await readerOf(db, member);
-  const firms = await db
-    .selectFrom('organizations')
-    .select(['id', 'name'])
-    .where(
-      'id',
-      'in',
-      teams.map(({ job }) => job.orgId),
-    )
-    .execute();
+  const orgIds = teams.map(({ job }) => job.orgId);
+  const [reader, firms, applied] = await Promise.all([
+    readerOf(db, member),
+    db.selectFrom('organizations').select(['id', 'name']).where('id', 'in', orgIds).execute(),
+    applicationsOf(db, member, teams),
+  ]);
   const firmNames = new Map(firms.map(({ id, name }) => [id, name]));
-  const applied = await applicationsOf(db, member, teams);
 
   const jobs: Job[] = [];
   for (const team of teams) {
     const sight = knownSight ?? found(await sightOf(db, member, team));
     const source = {
-      ...team.job,
       organizationName: found(firmNames.get(team.job.orgId)),
       roles: team.roles,
+      ...team.job,
     };
     const listing = presentListing(source, reader, sight !== 'marketplace');
     const own = team.assignments.filter(({ memberId }) => memberId === member.id);
     jobs.push({
-      ...listing,
       ownAssignment: own.find(holdsPlace) ?? own.at(-1),
+      ...listing,
       roles: listing.roles.map((role) => ({
+        application: applied.get(role.id),
         ...role,
         ...staffingOf(team, role.id, sight),
-        application: applied.get(role.id),
       })),
     });
   }
@@ -84,15 +79,15 @@ async function applicationsOf(
   member: MemberRow,
   teams: Team[],
 ): Promise<Map<string, Role['application']>> {
-  const query = db
+  if (member.role !== 'contractor') {
+    return new Map();
+  }
+  const roleIds = teams.flatMap(({ roles }) => roles.map(({ id }) => id));
+  const applications = await db
     .selectFrom('applications')
     .select(['roleId', 'status'])
     .where('memberId', '=', member.id)
-    .where(
-      'jobId',
-      'in',
-      teams.map(({ job }) => job.id),
-    );
-  const applications = member.role === 'contractor' ? await query.execute() : [];
+    .where('roleId', 'in', roleIds)
+    .execute();
   return new Map(applications.map(({ roleId, status }) => [roleId, status]));
 }

@@ -69,21 +69,18 @@ export async function teamsOf(
     return [];
   }
   const ids = [...teams.keys()];
-  const roles = await db
-    .selectFrom('roles')
-    .selectAll()
-    .where('jobId', 'in', ids)
-    .orderBy('position')
-    .execute();
-  const assignments = await db
-    .selectFrom('assignments')
-    .innerJoin('members', 'members.id', 'assignments.memberId')
-    .selectAll('assignments')
-    .select('members.name as memberName')
-    .where('jobId', 'in', ids)
-    .where((where) => (statuses ? where('assignments.status', 'in', statuses) : where.lit(true)))
-    .orderBy('serial')
-    .execute();
+  const [roles, assignments] = await Promise.all([
+    db.selectFrom('roles').selectAll().where('jobId', 'in', ids).orderBy('position').execute(),
+    db
+      .selectFrom('assignments')
+      .innerJoin('members', 'members.id', 'assignments.memberId')
+      .selectAll('assignments')
+      .select('members.name as memberName')
+      .where('jobId', 'in', ids)
+      .where((where) => (statuses ? where('assignments.status', 'in', statuses) : where.lit(true)))
+      .orderBy('serial')
+      .execute(),
+  ]);
   roles.forEach((role) => teams.get(role.jobId)?.roles.push(role));
   assignments.forEach((assignment) => teams.get(assignment.jobId)?.assignments.push(assignment));
   return [...teams.values()];
