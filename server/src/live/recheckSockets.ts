@@ -3,7 +3,6 @@ import type { Sweep } from '../background/sweep';
 import type { Context } from '../context';
 
 import { SECOND } from '@cordon/contract/time';
-import { sql } from 'kysely';
 
 import { rooms, tokenHashIn } from './rooms';
 import { roomsOfMembers } from './roomsOf';
@@ -60,7 +59,7 @@ async function grantedRooms(
     .selectFrom('sessions')
     .innerJoin('members', 'members.authId', 'sessions.accountId')
     .select(['tokenHash', 'members.id', 'orgId', 'role', 'seesAllJobs', 'status'])
-    .where('tokenHash', '=', sql<Buffer>`any(${hashes})`)
+    .where('tokenHash', 'in', hashes)
     .where('expiresAt', '>', clock.now())
     .where('status', '<>', 'suspended')
     .execute();

@@ -1,11 +1,9 @@
 import type { Assignment } from '@cordon/contract/staffing/assignment';
-import type { RawBuilder } from 'kysely';
 import type { MemberRow } from '../accounts/tables';
 import type { Database } from '../database/tables';
 import type { JobRow } from '../jobs/tables';
 
 import { holdsSeat, isOnTeam, PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
-import { sql } from 'kysely';
 
 import { rooms } from './rooms';
 
@@ -49,7 +47,7 @@ export async function roomsOfMembers(
         'place.status',
         'jobs.confirmedAt',
       ])
-      .where('memberId', '=', anyOf(contractors))
+      .where('memberId', 'in', idsOf(contractors))
       .where('place.status', 'in', PLACE_STATUSES)
       .execute();
     places.forEach((place) => granted.get(place.memberId)?.push(...roomsOfPlace(place, place)));
@@ -62,7 +60,7 @@ export async function roomsOfMembers(
     const given = await db
       .selectFrom('viewerJobs')
       .select(['jobId', 'memberId'])
-      .where('memberId', '=', anyOf(viewers))
+      .where('memberId', 'in', idsOf(viewers))
       .execute();
     given.forEach(({ jobId, memberId }) => granted.get(memberId)?.push(rooms.jobViewers(jobId)));
   }
@@ -76,6 +74,6 @@ function roomsInOrganization({ orgId, role, seesAllJobs }: Listener): string[] {
   return orgId && seesAllJobs ? [rooms.allJobViewers(orgId)] : [];
 }
 
-function anyOf(members: Listener[]): RawBuilder<string> {
-  return sql`any(${members.map(({ id }) => id)})`;
+function idsOf(members: Listener[]): string[] {
+  return members.map(({ id }) => id);
 }

@@ -1,5 +1,5 @@
 import type { Socket } from 'node:net';
-import type { PoolClient } from 'pg';
+import type { Pool } from 'pg';
 import type { Parts } from '../parts';
 
 import { SECOND } from '@cordon/contract/time';
@@ -16,18 +16,43 @@ export function connectWithDeadlines(parts: Parts, size: number): ReturnType<typ
     idle_in_transaction_session_timeout: DEADLINE,
     statement_timeout: DEADLINE,
   });
-  connections.pool.on('connect', dropIfSilent);
+  dropSilent(connections.pool);
   return connections;
 }
 
-// pg's own `query_timeout` would put the dead connection back in the pool.
-function dropIfSilent(client: PoolClient): void {
-  const socket = client.connection.stream as Socket;
-  let answeredUpTo = socket.bytesWritten;
-  client.on('drain', () => (answeredUpTo = socket.bytesWritten));
-  socket.setTimeout(DEADLINE).on('timeout', () => {
-    if (socket.bytesWritten > answeredUpTo) {
-      socket.destroy(Object.assign(new Error('The database is silent.'), { code: 'ETIMEDOUT' }));
+function dropSilent(pool: Pool): void {
+  const heardAt = new Map<Socket, number>();
+
+  // The others that have been as quiet go too, or each would cost another call the whole wait.
+  function dropQuiet(): void {
+    for (const [socket, at] of heardAt) {
+      if (performance.now() - at > DEADLINE - SECOND) {
+        socket.destroy(Object.assign(new Error('The database is silent.'), { code: 'ETIMEDOUT' }));
+      }
     }
+  }
+
+  pool.on('connect', (client) => {
+    const socket = client.connection.stream as Socket;
+    let bytesAnswered = socket.bytesWritten;
+    let waited = 0;
+    function hear(): void {
+      waited = 0;
+      heardAt.set(socket, performance.now());
+    }
+    // Not the socket's own timeout, which each further statement would put off.
+    const watching = setInterval(() => {
+      waited = socket.bytesWritten > bytesAnswered ? waited + SECOND : 0;
+      if (waited >= DEADLINE) {
+        dropQuiet();
+      }
+    }, SECOND);
+
+    hear();
+    client.on('drain', () => (bytesAnswered = socket.bytesWritten));
+    socket.on('data', hear).on('close', () => {
+      clearInterval(watching);
+      heardAt.delete(socket);
+    });
   });
 }
