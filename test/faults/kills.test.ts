@@ -59,17 +59,15 @@ test.concurrent(
         await server.kill();
       });
       expect(await paying).toBe('no answer');
-      await cluster.ageTasks();
       await server.start();
+      await eventually(async () => expect((await cluster.ageTasks()).rowCount).toBe(0));
     }
 
     const { job, owner } = await coveredJob(cluster);
     await connectPayments(cluster, owner);
     const fund = () => owner.post('/payments/fund', { jobId: job.id });
     await killBeforeCommit(job, fund);
-    await eventually(async () =>
-      expect((await owner.get(`/jobs/${job.id}`)).status).toBe('staffed'),
-    );
+    expect((await owner.get(`/jobs/${job.id}`)).status).toBe('staffed');
     expect(await fund()).toMatchObject({ amountCents: 24_000, status: 'held' });
     expect(charged(job)).toEqual([24_000]);
 
@@ -77,7 +75,7 @@ test.concurrent(
     const endAt = plus(late.endAt, HOUR);
     const extend = () => owner.post(`/jobs/${late.id}/extension`, { endAt });
     await killBeforeCommit(late, extend);
-    await eventually(async () => expect((await owner.get(`/jobs/${late.id}`)).endAt).toBe(endAt));
+    expect((await owner.get(`/jobs/${late.id}`)).endAt).toBe(endAt);
     expect(await extend()).toMatchObject({ amountCents: 3000, status: 'held' });
     expect(charged(late)).toEqual([24_000, 3000]);
   },

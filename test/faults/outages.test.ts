@@ -19,7 +19,7 @@ describe.each(['reset', 'stall'])('connections cut by a %s', (fault) => {
       const { owner } = traffic;
 
       // A stall lasts as long as the server's time limits, so there is room for only one.
-      for (const packets of fault === 'reset' ? [130, 410, 270, 520, 350, 610, 190, 470] : [1300]) {
+      for (const packets of fault === 'reset' ? [410, 130, 270, 520, 350, 610, 190, 470] : [1300]) {
         await traffic.during(server.postgres.passing(packets));
         server.postgres.cut(fault);
         const calls = [

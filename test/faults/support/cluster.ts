@@ -44,10 +44,11 @@ export async function startCluster(
     context: { db, processor: outside.processor },
     databaseUrl,
     db,
-    /** Stands for the minute after which a task that was cut off is taken up again. */
+    /** Skips the waits after which a task that failed, or was cut off, is taken up again. */
     ageTasks: () =>
       pool.query(`update graphile_worker._private_jobs
-        set locked_at = locked_at - interval '1 minute', run_at = least(run_at, now())`),
+        set run_at = least(run_at, now()), locked_at = case
+          when locked_at < now() - interval '3 s' then now() - interval '2 min' else locked_at end`),
     pool,
     rows: async (query, ...values) => (await pool.query(query, values)).rows,
     servers: [],
