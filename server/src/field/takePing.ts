@@ -9,6 +9,7 @@ import DataLoader from 'dataloader';
 
 import { admit } from '../accounts/admit';
 import { findSession, hashSecret } from '../accounts/sessions';
+import { giveWay } from '../http/giveWay';
 import { audiences } from '../live/rooms';
 import { invalidField, Refusal } from '../Refusal';
 import { watchPost } from './leftPost';
@@ -32,9 +33,10 @@ export async function takePing(context: Context, token: string, ping: Ping): Pro
   }
 
   const stored = await batcherOf(context).load({
-    ...ping,
     token: hashSecret(token).toString('hex'),
+    ...ping,
   });
+  await giveWay();
   if (!stored) {
     admit(await findSession(context.pool, token, now), sendPing.access);
     throw new Refusal('not_on_duty');
@@ -42,8 +44,8 @@ export async function takePing(context: Context, token: string, ping: Ping): Pro
   const { believable, memberId, orgId, post } = stored;
   if (believable) {
     context.live.emit(audiences.positions({ id: ping.jobId, orgId }), 'ping', {
-      ...ping,
       memberId,
+      ...ping,
     });
     if (post) {
       await watchPost(context, memberId, ping, post);

@@ -56,6 +56,8 @@ export function route<Declared extends Call>(
 ): Route {
   return selfAdmittingRoute(call, async (request, context, reply) => {
     if (context.pool.waitingCount > MAX_WAITING_FOR_A_CONNECTION || backlog() > MAX_BACKLOG) {
+      // Callers who try again at once would otherwise fill each turn with refusals.
+      await giveWay();
       throw new Refusal('try_again');
     }
     const session = await admitCaller(context, request, call);
