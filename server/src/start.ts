@@ -19,6 +19,8 @@ import { watchUptime } from './upkeep/watchUptime';
 const CONNECTIONS = 12;
 const ALERT_CONNECTIONS = 3;
 const LAST_CALLS_WITHIN = 20 * SECOND;
+// When every phone returns at once, the usual 511 overflow, and one dropped may be an alert.
+const WAITING_CONNECTIONS = 4096;
 
 export interface Server {
   context: Context;
@@ -68,7 +70,7 @@ export async function assembleServer(parts: Parts): Promise<Server> {
     context,
     http,
     async listen(host, port) {
-      const address = await http.listen({ host, port });
+      const address = await http.listen({ backlog: WAITING_CONNECTIONS, host, port });
       sweeps.start();
       return address;
     },
