@@ -15,7 +15,7 @@ import { admit } from '../accounts/admit';
 import { findSession } from '../accounts/sessions';
 import { runChange, SERVER } from '../database/change';
 import { Refusal } from '../Refusal';
-import { backlog } from './giveWay';
+import { backlog, giveWay } from './giveWay';
 
 // Past either of these, more work would only make all of it late, so it is shed.
 const MAX_WAITING_FOR_A_CONNECTION = 500;
