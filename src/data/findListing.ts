@@ -1,4 +1,5 @@
 import type { Job, Listing } from '@cordon/contract/jobs/job';
+import type { Page } from '@cordon/contract/paging';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { MAX_BACKUPS } from '@cordon/contract/staffing/assignment';
