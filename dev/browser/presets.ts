@@ -1,5 +1,7 @@
 import type { Storage } from '@/device/Device';
 
+import { Dimensions } from 'react-native';
+
 /** `?theme=light` starts a new phone in that theme, and `?text=2` doubles its text as a system setting would. */
 export async function applyPresets(query: URLSearchParams, storage: Storage): Promise<void> {
   const appearance = query.get('theme');
@@ -11,6 +13,7 @@ export async function applyPresets(query: URLSearchParams, storage: Storage): Pr
   }
   const scale = Number(query.get('text') ?? 1);
   if (scale !== 1) {
+    Dimensions.get('window').fontScale = scale;
     new MutationObserver(() => enlargeText(scale)).observe(document.body, {
       childList: true,
       subtree: true,

@@ -1,6 +1,8 @@
 import type { Locator, Page } from 'playwright-core';
 import type { MailCatcher } from '../server/mailCatcher';
 
+const MOST_SWIPES = 200;
+
 type Words = RegExp | string;
 
 /** The app in a page, worked by what its user sees. A `name` is a control's whole name, or a pattern. */
@@ -11,6 +13,8 @@ export interface Phone {
   page: Page;
   /** Opens a date field and picks wall-clock text such as `2027-03-13T22:00`. */
   pickDate(label: string, value: string): Promise<void>;
+  /** Scrolls down until the target is there, since a long list draws only what is near the screen. */
+  scrollTo(target: Locator): Promise<void>;
   see(words: Words): Promise<void>;
   /** A radio button or a checkbox. */
   select(name: Words): Promise<void>;
@@ -33,6 +37,16 @@ export function drivePhone(page: Page, mail: Pick<MailCatcher, 'nextCode'>): Pho
       await page.getByRole('dialog', { exact: true, name: label }).locator('input').fill(value);
       await phone.tap('Done');
       await phone.button('Done').waitFor({ state: 'hidden' });
+    },
+    async scrollTo(target) {
+      for (let swipe = 0; swipe < MOST_SWIPES && (await target.count()) === 0; swipe += 1) {
+        await page
+          .getByRole('button')
+          .last()
+          .evaluate((last) => last.scrollIntoView());
+        await page.evaluate('new Promise(requestAnimationFrame)');
+      }
+      await target.evaluate((element) => element.scrollIntoView());
     },
     see: (words) => phone.text(words).first().waitFor(),
     select: (name) =>

@@ -12,10 +12,7 @@ const CLOSE = 'Close$';
 const scrollTo =
   (words: string): Step =>
   (phone) =>
-    phone
-      .text(words)
-      .first()
-      .evaluate((element) => element.scrollIntoView());
+    phone.scrollTo(phone.text(words).first());
 
 /** Every screen, as each kind of member reaches it in the sample data. */
 export const TOURS: Record<string, Tour> = {
@@ -30,7 +27,7 @@ export const TOURS: Record<string, Tour> = {
     'job-roles': [scrollTo('Roles')],
     apply: [(phone) => phone.page.getByRole('button', { name: 'Apply' }).first().click()],
     offers: [CLOSE, BACK, '#Offers'],
-    'offered-shifts': [scrollTo('Board meeting'), scrollTo('Delegation visit')],
+    'offered-shifts': [scrollTo('Delegation visit')],
     chats: ['#Chat'],
     'team-chat': ['Gala arrival'],
     profile: [BACK, '#Profile'],

@@ -60,11 +60,19 @@ export async function walkScreens(
   }
 }
 
-function take(phone: Phone, step: Step): Promise<unknown> {
+async function take(phone: Phone, step: Step): Promise<unknown> {
   if (typeof step === 'function') {
     return step(phone);
   }
-  return step.startsWith('#') ? phone.tab(step.slice(1)) : phone.tap(new RegExp(`^${step}`));
+  if (step.startsWith('#')) {
+    return phone.tab(step.slice(1));
+  }
+  const button = phone.button(new RegExp(`^${step}`));
+  if ((await button.count()) === 0) {
+    await settle(phone.page);
+    await phone.scrollTo(button);
+  }
+  return button.click();
 }
 
 async function settle(page: Page): Promise<void> {

@@ -4,7 +4,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { MAX_BACKUPS } from '@cordon/contract/staffing/assignment';
 
-import { keys } from '@/data/keys';
+import { keys } from './keys';
 
 /** A job as the cached marketplace has it, with nothing yet known of its team. */
 export function findListing(

@@ -9,9 +9,8 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { themes } from '@/assets/theme';
 import { ThemeContext, useTheme } from '@/assets/theme/useTheme';
-import { AlertBanners } from '@/components/organisms/AlertBanners';
-import { Flash } from '@/components/organisms/Flash';
-import { OfflineBanner } from '@/components/organisms/OfflineBanner';
+import { Pinned } from '@/components/atoms';
+import { AlertBanners, Flash, OfflineBanner } from '@/components/organisms';
 import { useMe } from '@/hooks/signIn';
 import { MemberContext } from '@/hooks/useMember';
 import { useStored } from '@/hooks/useRuntime';
@@ -56,8 +55,10 @@ function Screens(): ReactElement {
         key={[account?.email, member?.role, member?.status].join('/')}
         theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page }, dark }}
       >
-        <OfflineBanner />
-        {member && <AlertBanners />}
+        <Pinned>
+          <OfflineBanner />
+          {member && <AlertBanners />}
+        </Pinned>
         {member && <Arrivals />}
         <View style={styles.fill}>
           <BottomSheetModalProvider>

@@ -15,7 +15,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { fonts, radius, space } from '@/assets/theme';
 import { useTheme } from '@/assets/theme/useTheme';
-import { Count, Icon, Text, Touchable } from '@/components/atoms';
+import { Count, Icon, nameWithCount, Text, Touchable } from '@/components/atoms';
 
 const ICONS: Record<TabName, LucideIcon> = {
   Chat: MessageSquare,
@@ -57,20 +57,20 @@ export function TabBar({
         const count = Number(descriptors[key]?.options.tabBarBadge ?? 0);
         return (
           <Touchable
-            aria-label={count > 0 ? `${name}, ${count} new` : name}
+            aria-label={nameWithCount(name, count)}
             aria-selected={index === state.index}
             key={key}
             onPress={() => navigation.navigate(name)}
             role="tab"
             style={styles.tab}
           >
+            <Text maxScale={1} numberOfLines={1} style={styles.name} tone={tone} variant="label">
+              {name}
+            </Text>
             <View>
               <Icon icon={ICONS[name as TabName]} size={24} tone={tone} />
               <Count value={count} />
             </View>
-            <Text maxScale={1} numberOfLines={1} style={styles.name} tone={tone} variant="label">
-              {name}
-            </Text>
           </Touchable>
         );
       })}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   tab: {
     alignItems: 'center',
     flex: 1,
+    flexDirection: 'column-reverse',
     gap: space.xs,
     paddingBottom: space.sm,
     paddingTop: space.md,

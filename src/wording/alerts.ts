@@ -4,7 +4,7 @@ import type { Instant } from '@cordon/contract/time';
 
 import { counted, formatDistance } from '@cordon/contract/wording';
 
-import { formatAge, formatGeo } from '@/wording/figures';
+import { formatAge, formatGeo } from './figures';
 
 /** The alert's own coordinates, or else the sender's last ping. */
 export function fixOf({

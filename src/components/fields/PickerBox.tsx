@@ -5,6 +5,8 @@ import { useTheme } from '@/assets/theme/useTheme';
 import { Icon, inputBox, Row, Text, Touchable } from '@/components/atoms';
 import { Field } from '@/components/molecules';
 
+const UNCHOSEN = 'Choose';
+
 interface Props {
   error?: string;
   hint?: string;
@@ -20,13 +22,13 @@ export function PickerBox({ error, hint, icon, label, onPress, shown }: Props): 
   return (
     <Field error={error} hint={hint} label={label}>
       <Touchable
-        aria-label={shown ? `${label}: ${shown}` : label}
+        aria-label={`${label}: ${shown || UNCHOSEN}`}
         onPress={onPress}
         style={inputBox(colors, Boolean(error))}
       >
         <Row>
           <Text grow tone={shown ? 'text' : 'quiet'}>
-            {shown || 'Choose'}
+            {shown || UNCHOSEN}
           </Text>
           <Icon icon={icon} size={18} tone="quiet" />
         </Row>

@@ -49,13 +49,13 @@ export function ConsoleScreen({ route }: ScreenProps<'Console'>): ReactElement {
 }
 
 function Layout({ job }: { job: Job }): ReactElement {
-  const { height, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const [focus, setFocus] = useState<Geo>();
   const wide = width >= SIDE_BY_SIDE_FROM;
   return (
     <Frame action={<JobStatusPill status={job.status} />} title={job.title}>
       <View style={[styles.fill, wide && styles.sideBySide]}>
-        <View style={wide ? styles.fill : { height: height * 0.28 }}>
+        <View style={wide ? styles.fill : styles.mapOnTop}>
           <TeamMap
             focus={focus}
             job={job}
@@ -86,10 +86,8 @@ function Panel({ job, onFocus }: { job: Job; onFocus(point: Geo): void }): React
       ))}
       {job.roles.map((role) => (
         <Card key={role.id}>
-          <Row>
-            <Text grow variant="overline">
-              {role.name}
-            </Text>
+          <Row spread wrap>
+            <Text variant="overline">{role.name}</Text>
             {LIVE_STATUSES.includes(job.status) && <CoveragePill role={role} />}
           </Row>
           {inOrderOfDuty(role.assignments ?? []).map((place) => (
@@ -157,6 +155,7 @@ function inOrderOfDuty(assignments: Assignment[]): Assignment[] {
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.lg },
   fill: { flex: 1 },
+  mapOnTop: { height: '34%' },
   panel: { width: 400 },
   sideBySide: { flexDirection: 'row' },
 });

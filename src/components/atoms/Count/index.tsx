@@ -17,10 +17,18 @@ export function Count({ value }: Props): null | ReactElement {
   return value > 0 ? (
     <View aria-hidden style={[styles.count, { backgroundColor: colors.button }]}>
       <Text maxScale={1} numberOfLines={1} tone="onFill" variant="label">
-        {value > 9 ? '9+' : value}
+        {capped(value)}
       </Text>
     </View>
   ) : null;
+}
+
+export function nameWithCount(name: string, value: number): string {
+  return value > 0 ? `${name}, ${capped(value)} new` : name;
+}
+
+function capped(value: number): string {
+  return value > 9 ? '9+' : String(value);
 }
 
 const styles = StyleSheet.create({

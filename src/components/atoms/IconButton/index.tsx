@@ -4,7 +4,7 @@ import type { Tone } from '@/assets/theme';
 
 import { StyleSheet, View } from 'react-native';
 
-import { Count } from '../Count';
+import { Count, nameWithCount } from '../Count';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -28,7 +28,7 @@ export function IconButton({
 }: Props): ReactElement {
   return (
     <Touchable
-      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      aria-label={nameWithCount(label, count)}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, disabled && styles.disabled]}

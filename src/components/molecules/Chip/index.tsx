@@ -43,4 +43,6 @@ export function Chip({
 }
 
 // The target is taller than the pill, which would otherwise set wrapped rows too far apart.
-const styles = StyleSheet.create({ chip: { marginVertical: -4, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  chip: { marginVertical: -4, maxWidth: '100%', paddingVertical: 4 },
+});

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Tone } from '@/assets/theme';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components/atoms';
 
@@ -28,11 +28,12 @@ export function ListRow({
   tone,
   trailing,
 }: Props): ReactElement {
+  const enlarged = useWindowDimensions().fontScale > 1.3;
   const content = (
     <Row gap="md">
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
       <Row grow wrap>
-        <Column gap="none" style={styles.words}>
+        <Column gap="none" style={[styles.words, { flexBasis: enlarged ? '100%' : '52%' }]}>
           <Text tone={tone} variant="heading">
             {title}
           </Text>
@@ -46,4 +47,4 @@ export function ListRow({
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
 }
 
-const styles = StyleSheet.create({ words: { flexBasis: '52%', flexGrow: 1 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1 } });

@@ -24,7 +24,7 @@ export function TitleBar({ action, onBack, title }: Props): ReactElement {
       {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
       <Text
         grow
-        maxScale={1.4}
+
         numberOfLines={2}
         role="heading"
         variant={onBack ? 'title' : 'display'}

@@ -62,7 +62,7 @@ export function DuressButton({ compact, jobId }: Props): ReactElement {
       // A screen reader cannot hold, and its double tap is already deliberate.
       accessibilityActions={[{ label: 'Send the alert', name: 'activate' }]}
       accessibilityHint="Alerts your team and the operator at once"
-      aria-label="Duress. Hold for 2 seconds"
+      aria-label="Duress. Hold 2 s"
       cancelable={false}
       onAccessibilityAction={raise}
       onPressIn={() => setHolding(true)}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { READING_WIDTH, space } from '@/assets/theme';
 import { useTheme } from '@/assets/theme/useTheme';
-import { Column, Divider } from '@/components/atoms';
+import { Column, Divider, Pinned } from '@/components/atoms';
 import { TitleBar } from '@/components/molecules';
 import { FloatingAlarm } from '@/components/organisms/FloatingAlarm';
 
@@ -39,7 +39,9 @@ export function Frame({
     <View
       style={[styles.fill, { backgroundColor: colors.page, paddingBottom: isTab ? 0 : bottom }]}
     >
-      <TitleBar action={action} onBack={isPushed ? navigation.goBack : undefined} title={title} />
+      <Pinned>
+        <TitleBar action={action} onBack={isPushed ? navigation.goBack : undefined} title={title} />
+      </Pinned>
       <View style={styles.fill}>
         {children}
         {!hasOwnAlarm && <FloatingAlarm />}
@@ -48,7 +50,7 @@ export function Frame({
         <>
           <Divider />
           <Column gap="sm" style={[pageColumn, styles.footer]}>
-            {footer}
+            <Pinned>{footer}</Pinned>
           </Column>
         </>
       ) : null}

@@ -21,6 +21,8 @@ export function Page({ children, onRefresh, ...frame }: Props): ReactElement {
         contentContainerStyle={pageEnds}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...pull} />}
+        // A page with nothing to tap can still be scrolled from a keyboard.
+        tabIndex={0}
       >
         <Column style={pageColumn}>{children}</Column>
       </ScrollView>
