@@ -12,16 +12,21 @@ export interface Shift {
 
 const LOCALE = 'en-US';
 const numbers = new Intl.NumberFormat(LOCALE);
+const zoneNames = new Map<string, string>();
 
 /** `pattern` takes Luxon's tokens. */
 export function formatInZone(instant: Instant, zone: string, pattern: string): string {
   const time = DateTime.fromISO(instant, { locale: LOCALE, zone });
+  return time.toFormat(pattern.replace('ZZZZ', () => `'${zoneNameAt(time)}'`));
+}
+
+// Luxon builds a new formatter for each name, which takes longer than all the rest together.
+function zoneNameAt(time: DateTime): string {
+  const key = `${time.zoneName} ${time.year} ${time.offset}`;
+  const name = zoneNames.get(key) ?? time.offsetNameShort ?? '';
+  zoneNames.set(key, name);
   // Hermes on iOS cuts a zone's name at its punctuation, which would show "GMT+1" as "GMT".
-  return time.toFormat(
-    pattern.replace('ZZZZ', (token) =>
-      time.offset !== 0 && time.offsetNameShort?.startsWith('GMT') ? "'GMT'Z" : token,
-    ),
-  );
+  return time.offset !== 0 && name.startsWith('GMT') ? time.toFormat("'GMT'Z") : name;
 }
 
 /** "Fri, Jan 8, 9:00 PM PST" */

@@ -9,7 +9,7 @@ import { hourlyRate, memberSchema } from './member';
 
 export const CODE_DIGITS = 6;
 
-export const signInCode = z
+const signInCode = z
   .string()
   .max(100)
   .transform((typed) => typed.normalize('NFKC').replaceAll(/[\s-]/g, ''))

@@ -50,15 +50,13 @@ async function readParts(
         continue;
       }
       hasFile = part.fieldname === fileField;
+      part.file.once('limit', () => part.file.destroy(new Refusal('photo_too_large')));
       for await (const chunk of part.file as AsyncIterable<Buffer>) {
         chunks.push(chunk);
         bytesInMemory += chunk.length;
         if (bytesInMemory > MAX_BYTES_IN_MEMORY) {
           throw new Refusal('try_again');
         }
-      }
-      if (part.file.truncated) {
-        throw new Refusal('photo_too_large');
       }
     }
   } catch (error) {
