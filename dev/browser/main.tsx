@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { createApp } from '@/App';
 
@@ -10,6 +11,9 @@ declare global {
   /** Set by whoever serves this page, before it runs. */
   var cordonServerUrl: string;
 }
+
+// Takes the screens that are not in front out of the keyboard's path, as on a phone.
+enableScreens();
 
 const query = new URLSearchParams(location.search);
 const device = browserDevice(cordonServerUrl, query);

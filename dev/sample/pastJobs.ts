@@ -42,7 +42,7 @@ export async function addPastJobs(stage: Stage): Promise<void> {
   await addShortenedEscort(stage);
 }
 
-export async function placeOf(stage: Stage, name: string, { id }: Job): Promise<{ id: string }> {
+async function placeOf(stage: Stage, name: string, { id }: Job): Promise<{ id: string }> {
   const { ownAssignment } = await stage.who(name).call(getJob, { params: { id } });
   return { id: found(ownAssignment).id };
 }

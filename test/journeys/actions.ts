@@ -8,7 +8,7 @@ export const standingAt = ({ lat, lng } = SITE) => ({
   permissions: ['geolocation'],
 });
 
-export async function dropPin(phone, label) {
+async function dropPin(phone, label) {
   await phone.tap('Use my location');
   await phone.page.getByRole('img', { name: 'Pin' }).waitFor();
   await phone.page

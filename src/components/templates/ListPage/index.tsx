@@ -60,6 +60,7 @@ export function ListPage<Item extends { id: string }>({
         renderItem={({ index, item }) => (
           <View style={[pageColumn, !seamless && styles.spaced]}>{renderItem(item, index)}</View>
         )}
+        tabIndex={0}
       />
     </Frame>
   );
