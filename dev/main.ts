@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
+import { SECOND } from '@cordon/contract/time';
 import { createServer, mergeConfig } from 'vite';
 
 import { addressOf, LOOPBACK, ports } from './addresses';
 import { viteConfig } from './browser/viteConfig';
+import { checkPorts } from './server/checkPorts';
 import { ensureDatabase } from './server/ensureDatabase';
 
-const problem = await ensureDatabase();
+const problem = (await checkPorts()) ?? (await ensureDatabase());
 if (problem) {
   console.error(problem);
   process.exit(1);
@@ -40,6 +42,7 @@ const server = spawn(
   },
 );
 server.on('exit', () => void app.close().finally(() => process.exit()));
+// Ctrl-C reaches the watcher too, which takes a second signal as an order to kill at once.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => server.kill('SIGTERM'));
+  process.on(signal, () => setTimeout(() => server.kill('SIGTERM'), SECOND));
 }

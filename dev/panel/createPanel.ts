@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { sendRefusal } from '../../server/src/http/sendRefusal';
 import { validate } from '../../server/src/http/validate';
 import { invalidField, Refusal } from '../../server/src/Refusal';
-import { LOOPBACK } from '../addresses';
+import { addressOf, LOOPBACK } from '../addresses';
 import { setupPages } from '../processor/setupPages';
 import { connectPayments, reviewCredential, reviewMember } from '../server/backstage';
 
@@ -41,7 +41,11 @@ export async function createPanel({ current, reset }: Controls): Promise<Fastify
     );
   }
 
-  panel.get('/', async (_request, reply) => reply.type('text/html').send(await pageHtml()));
+  panel.get('/', async (_request, reply) => {
+    await current();
+    return reply.type('text/html').send(await pageHtml());
+  });
+  panel.get('/review', (_request, reply) => reply.redirect(`${addressOf('api')}/review`));
   panel.get('/mail', async ({ query }) => ({
     items: (await current()).mail.inbox(
       validate(z.object({ to: z.string().optional() }), query).to,
@@ -59,6 +63,8 @@ export async function createPanel({ current, reset }: Controls): Promise<Fastify
     if (elapsed(to, clock.now()) > MINUTE) {
       throw invalidField('to', 'The clock only moves forward. Reset to go back.');
     }
+    // What is due already belongs to the old time, and its follow-ups count from there.
+    await setClock(clock.now());
     await setClock(latest(to, clock.now()));
     return { now: clock.now() };
   });

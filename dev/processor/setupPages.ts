@@ -47,7 +47,7 @@ export async function setupPages(
 function page(content: string): string {
   return `<!doctype html><html lang="en"><meta charset="utf-8">
     <meta name="viewport" content="width=device-width"><title>Fake processor</title>
-    <style>
+    <link rel="icon" href="data:,"><style>
       body { font: 16px/1.5 system-ui; margin: 10vh auto; max-width: 24rem; padding: 1rem }
       input, button { box-sizing: border-box; font: inherit; padding: 0.7rem; width: 100% }
     </style><h1>Fake processor</h1>${content}`;

@@ -54,10 +54,9 @@ export const ROLES = {
 
 /** That time of day in Los Angeles, so many days from today. */
 export function dayAt(days: number, time: string): Instant {
-  return fromWallClock(
-    `${formatInZone(toInstant(Date.now() + days * DAY), ZONE, 'yyyy-LL-dd')}T${time}`,
-    ZONE,
-  );
+  // Days are counted on the calendar, since one with a clock change is not 24 hours long.
+  const today = formatInZone(toInstant(Date.now()), ZONE, 'yyyy-LL-dd');
+  return fromWallClock(`${plus(today, days * DAY).slice(0, 10)}T${time}`, ZONE);
 }
 
 /** The moves that the sample stories are told in. */

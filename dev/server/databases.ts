@@ -6,14 +6,14 @@ import { parse } from 'pg-connection-string';
 // Where Debian's PostgreSQL, and then Homebrew's, keep their socket.
 const SOCKET_FOLDER = existsSync('/var/run/postgresql') ? '/var/run/postgresql' : '/tmp';
 
-const given = process.env.DATABASE_URL ?? 'postgres:///cordon_dev';
+export const givenUrl = process.env.DATABASE_URL || 'postgres:///cordon_dev';
 
-export const devDatabase = parse(given).database ?? 'cordon_dev';
+export const devDatabase = parse(givenUrl).database ?? 'cordon_dev';
 
 /** The address of a database on the developer's PostgreSQL server, with psql's defaults. */
 export function urlOf(database: string): string {
-  const { host, user } = parse(given);
-  const [address = '', query] = given.split('?');
+  const { host, user } = parse(givenUrl);
+  const [address = '', query] = givenUrl.split('?');
   const options = new URLSearchParams(query);
   if (!host) {
     options.set('host', process.env.PGHOST ?? SOCKET_FOLDER);

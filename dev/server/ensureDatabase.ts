@@ -1,11 +1,14 @@
 import pg from 'pg';
 
-import { createDatabase, devDatabase, urlOf } from './databases';
+import { createDatabase, devDatabase, givenUrl, urlOf } from './databases';
 
 const NO_SUCH_DATABASE = '3D000';
 
 /** Creates the development database if it is missing. Resolves to what went wrong, with its cure. */
 export async function ensureDatabase(): Promise<string | undefined> {
+  if (!/^postgres(ql)?:\/\//.test(givenUrl)) {
+    return 'DATABASE_URL cannot be read: write it as postgres://user:password@host:5432/database.';
+  }
   const client = new pg.Client(urlOf(devDatabase));
   const { host, user } = client;
   try {

@@ -1,31 +1,13 @@
-import { addressOf, LOOPBACK, ports } from '../addresses';
-import { createPanel } from '../panel/createPanel';
-import { createDatabase, devDatabase, dropDatabase, urlOf } from './databases';
-import { startSandbox } from './startSandbox';
+import { addressOf, apiHost, ports } from '../addresses';
+import { startPanel } from '../panel/startPanel';
+import { devDatabase, urlOf } from './databases';
 
-const place = {
-  databaseUrl: urlOf(devDatabase),
-  host: process.env.HOST ?? LOOPBACK,
-  pagesUrl: addressOf('panel'),
-  port: ports.api,
-};
+console.log('Starting the server. A first start also makes the sample data.');
 
-let sandbox = startSandbox(place);
-await sandbox;
-
-const panel = await createPanel({
-  current: () => sandbox,
-  async reset() {
-    sandbox = sandbox.then(async (old) => {
-      await old.stop();
-      await dropDatabase(devDatabase);
-      await createDatabase(devDatabase);
-      return startSandbox(place);
-    });
-    await sandbox;
-  },
-});
-await panel.listen({ host: LOOPBACK, port: ports.panel });
+const panel = await startPanel(
+  { databaseUrl: urlOf(devDatabase), host: apiHost, pagesUrl: addressOf('panel'), port: ports.api },
+  ports.panel,
+);
 
 console.log(`
   Cordon is running. Start at the dev panel.
@@ -36,12 +18,7 @@ console.log(`
   API              ${addressOf('api')}
 `);
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(
-    signal,
-    () =>
-      void Promise.allSettled([panel.close(), sandbox.then(({ stop }) => stop())]).then(() =>
-        process.exit(),
-      ),
-  );
-}
+// Ctrl-C can arrive twice, from the terminal and from the watcher.
+await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+await panel.stop();
+process.exit();

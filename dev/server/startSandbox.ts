@@ -1,7 +1,5 @@
 import type { Sandbox } from './Sandbox';
 
-import { toInstant } from '@cordon/contract/time';
-
 import { createLog } from '../../server/src/log';
 import { smtpMailer } from '../../server/src/notifications/smtpMailer';
 import { createReviewer } from '../../server/src/review/reviewers';
@@ -13,9 +11,10 @@ import { walkSampleGuards } from '../sample/walkSampleGuards';
 import { allowBrowser } from './allowBrowser';
 import { localPush } from './localPush';
 import { startMailCatcher } from './mailCatcher';
+import { movableClock } from './movableClock';
 import { openSavedState } from './savedState';
 
-interface Place {
+export interface Place {
   databaseUrl: string;
   host: string;
   /** Where the fake processor's card and payout pages are served. */
@@ -23,22 +22,30 @@ interface Place {
   port: number;
 }
 
+export interface RunningSandbox extends Sandbox {
+  /** Has the next start begin again from nothing. */
+  discard(): Promise<void>;
+  stop(): Promise<void>;
+  url: string;
+}
+
 export async function startSandbox({
   databaseUrl,
   host,
   pagesUrl,
   port,
-}: Place): Promise<{ stop(): Promise<void>; url: string } & Sandbox> {
+}: Place): Promise<RunningSandbox> {
   const { close, save, state } = await openSavedState(databaseUrl);
   const mail = await startMailCatcher();
   const mailer = smtpMailer(mail.url, 'Cordon <no-reply@cordon.test>');
   const push = localPush();
   const processor = fakeProcessor({ pagesUrl, state: state.processor });
   state.processor = processor.state;
+  const clock = movableClock({ save, state });
   let sampleIsIn = false;
 
   const server = await assembleServer({
-    clock: { now: () => toInstant(Date.now() + state.clockOffset) },
+    clock,
     databaseUrl,
     log: createLog(process.env.LOG_LEVEL ?? 'warn'),
     // Weeks of sample history would bury the inbox.
@@ -62,21 +69,23 @@ export async function startSandbox({
     reviewer: await createReviewer(db, REVIEWER),
     save,
     server,
-    async setClock(instant) {
-      state.clockOffset = Date.parse(instant) - Date.now();
-      await save();
-      await server.sweep();
-    },
+    setClock: (instant) => clock.moveTo(instant, server.sweep),
   };
   if (!(await db.selectFrom('accounts').select('id').limit(1).executeTakeFirst())) {
     await addSampleData(sandbox);
   }
   sampleIsIn = true;
+  state.disposable = false;
+  await save();
 
   const url = await server.listen(host, port);
   const stopWalking = await walkSampleGuards(sandbox);
   return {
     ...sandbox,
+    discard() {
+      state.disposable = true;
+      return save();
+    },
     async stop() {
       stopWalking();
       await server.stop();

@@ -11,8 +11,10 @@ import { SIDES, tellPhones } from './Phones';
 export function ClockControls(): ReactElement {
   const now = usePolled<{ now: Instant }>('/clock')?.now;
 
-  async function advance(from: Instant, step: number): Promise<void> {
-    await post('/clock', { to: plus(from, step) });
+  async function advance(step: number): Promise<void> {
+    // The time on show can be a second old, and would swallow a second press.
+    const clock: { now: Instant } = await (await fetch('/clock')).json();
+    await post('/clock', { to: plus(clock.now, step) });
     tellPhones(SIDES, 'wake');
   }
 
@@ -23,7 +25,7 @@ export function ClockControls(): ReactElement {
         <header>
           <strong>{formatMoment(now, ZONE)}</strong>
           {[15 * MINUTE, HOUR, DAY].map((step) => (
-            <button key={step} onClick={() => advance(now, step)}>
+            <button key={step} onClick={() => advance(step)}>
               +{formatDuration(step)}
             </button>
           ))}

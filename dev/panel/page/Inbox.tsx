@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Mail } from '../../../server/src/parts';
 
+import { REVIEWER } from '../../sample/cast';
 import { signInCodeIn } from '../../server/signInCodeIn';
 import { usePolled } from './calls';
 import { SIDES, tellPhones } from './Phones';
@@ -25,7 +26,8 @@ export function Inbox(): ReactElement {
                 </summary>
                 <p>{text}</p>
               </details>
-              {code && (
+              {code && to === REVIEWER.email && <strong>{code}</strong>}
+              {code && to !== REVIEWER.email && (
                 <button
                   className="primary"
                   onClick={() =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PanelMessage } from '../../browser/listenToPanel';
 
-import { neighbor } from './calls';
+const APP = `http://${location.hostname}:${Number(location.port) + 1}`;
 
 // Each stands near the job that is under way.
 const SPOTS = { Left: '34.0509,-118.2590', Right: '34.0498,-118.2608' };
@@ -16,7 +16,7 @@ export function Phones(): ReactElement {
           allow="camera"
           id={side}
           key={side}
-          src={`${neighbor(1)}/?phone=${side}&at=${spot}`}
+          src={`${APP}/?phone=${side}&at=${spot}`}
           title={`${side} phone`}
         />
       ))}
@@ -26,8 +26,6 @@ export function Phones(): ReactElement {
 
 export function tellPhones(sides: string[], message: PanelMessage): void {
   for (const side of sides) {
-    document
-      .querySelector<HTMLIFrameElement>(`#${side}`)
-      ?.contentWindow?.postMessage(message, neighbor(1));
+    document.querySelector<HTMLIFrameElement>(`#${side}`)?.contentWindow?.postMessage(message, APP);
   }
 }

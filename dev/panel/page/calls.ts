@@ -2,11 +2,6 @@ import { useEffect, useState } from 'react';
 
 const POLL_MILLISECONDS = 1000;
 
-/** The API is one port below the panel, and the app one above. */
-export function neighbor(step: -1 | 1): string {
-  return `http://${location.hostname}:${Number(location.port) + step}`;
-}
-
 export function post(path: string, body: object): Promise<Response> {
   return fetch(path, {
     body: JSON.stringify(body),

@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 
 import { REVIEWER } from '../../sample/cast';
 import { Accounts } from './Accounts';
-import { neighbor, post } from './calls';
+import { post } from './calls';
 import { ClockControls } from './ClockControls';
 import { Inbox } from './Inbox';
 import { Phones } from './Phones';
@@ -34,7 +34,7 @@ function Panel(): ReactElement {
         <section>
           <h2>Review console</h2>
           <p>
-            <a href={`${neighbor(-1)}/review`} rel="noreferrer" target="_blank">
+            <a href="/review" rel="noreferrer" target="_blank">
               Open it
             </a>{' '}
             and sign in as <code>{REVIEWER.email}</code>

@@ -25,6 +25,13 @@ main {
   display: flex;
   gap: 16px;
 }
+@media (width >= 1220px) {
+  .phones {
+    align-self: start;
+    position: sticky;
+    top: 16px;
+  }
+}
 iframe {
   background: #1a1a2e;
   border: 1px solid #2c3e50;
