@@ -9,7 +9,7 @@ import type { CorrectionRow, PaymentRow } from './tables';
 import { payFor } from '@cordon/contract/money';
 import { sum } from '@cordon/contract/payments/quote';
 import { standsBy } from '@cordon/contract/staffing/assignment';
-import { elapsed, HOUR } from '@cordon/contract/time';
+import { elapsed, HOUR, SECOND } from '@cordon/contract/time';
 
 import { found } from '../Refusal';
 import { assignmentsIn, roleOf } from '../staffing/team';
@@ -80,7 +80,8 @@ export function holdersOf(team: Team, roleId: string, seat: null | number): Assi
 }
 
 function isShortNotice(job: JobRow, at: Instant): boolean {
-  return elapsed(at, job.startAt) < FREE_CANCELLATION;
+  // Notice is counted to the second, so the deadline's own second is still in time.
+  return elapsed(at, job.startAt) <= FREE_CANCELLATION - SECOND;
 }
 
 function emptyShare(
