@@ -60,3 +60,14 @@ test('a column that a newer release adds costs one failed query, not the connect
   expect(await read()).toEqual([]);
   await older.destroy();
 });
+
+test('of reads that share a round trip, each gets its own answer, and one fails alone', async () => {
+  const outcomes = await Promise.allSettled(
+    [1, 0, 3].map((divisor) => first(sql`select 6 / ${divisor} as quotient`)),
+  );
+  expect(outcomes).toMatchObject([
+    { value: { quotient: 6 } },
+    { reason: { message: 'division by zero' } },
+    { value: { quotient: 2 } },
+  ]);
+});

@@ -63,6 +63,13 @@ export async function createHttp(
     }
     done();
   });
+  // Many clients name JSON on every call, also on one that has no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => void parseJson(request, body || '{}', done),
+  );
   await http.register(multipart);
   return http;
 }
