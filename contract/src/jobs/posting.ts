@@ -6,7 +6,7 @@ import { DAY, elapsed } from '../time';
 import { detailType, jobReach, jobType } from './job';
 
 export const MAX_ROLES = 20;
-export const MAX_SEATS = 20;
+const MAX_SEATS = 20;
 const MAX_DESCRIPTION = 10_000;
 const MAX_RATE_CENTS = 1_000_000;
 export const MAX_JOB_LENGTH = 31 * DAY;

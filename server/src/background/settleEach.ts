@@ -5,7 +5,8 @@ import pLimit from 'p-limit';
 
 import { runChange, SERVER } from '../database/change';
 
-const AT_ONCE = 4;
+// Each mostly waits on round trips. This still leaves a third of the connections for calls.
+const AT_ONCE = 8;
 
 /**
  * Gives each due thing a transaction of its own, so that one failure delays only that thing.

@@ -6,7 +6,6 @@ import type { Database } from '../database/tables';
 
 import { credentialName, expiringCredentials } from '@cordon/contract/credentials/expiry';
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
-import { sql } from 'kysely';
 
 /** The place holders' credentials that are about to expire. */
 export async function licenseWarnings(
@@ -22,8 +21,7 @@ export async function licenseWarnings(
   const credentials = await db
     .selectFrom('credentials')
     .selectAll()
-    .where(sql<boolean>`member_id = any(${[...holders.keys()]})`)
-    .where('status', '=', 'verified')
+    .where('memberId', 'in', [...holders.keys()])
     .execute();
   credentials.forEach((credential) => holders.get(credential.memberId)?.held.push(credential));
   return [...holders.values()].flatMap(({ held, memberName }) =>
