@@ -59,3 +59,27 @@ test('a tapped push opens its subject', async () => {
 
   expect(await screen.findByText('No offers yet')).toBeOnTheScreen();
 });
+
+test('a disk read that fails once at launch erases nothing', async () => {
+  await signedIn();
+  phone.kill();
+  const { getItem } = phone.device.storage;
+  const failing = new Set(phone.device.disk.keys());
+  phone.device.storage.getItem = (key) =>
+    failing.delete(key) ? Promise.reject(new Error('The database is locked')) : getItem(key);
+
+  await phone.launch();
+
+  expect(await screen.findByText('Gala arrival detail')).toBeOnTheScreen();
+});
+
+test('signing out does not wait for a server that is silent', async () => {
+  await signedIn();
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await phone.tap('Sign out');
+  phone.runtime.http.call = () => new Promise(() => undefined);
+
+  await phone.tap('Yes, sign out');
+
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+});

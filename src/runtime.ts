@@ -32,7 +32,7 @@ export async function startRuntime(device: Device): Promise<Runtime> {
     await session.end();
   }
 
-  const clock = createClock(store);
+  const clock = createClock(store, cache.client);
   const http = createHttp(device, session, clock);
   const outbox = createOutbox(store, persistor.flush, session, http);
   const core = { clock, device, http, outbox, queries: cache.client, session, store };

@@ -1,4 +1,5 @@
 import type { Instant } from '@cordon/contract/time';
+import type { QueryClient } from '@tanstack/react-query';
 import type { Store } from '@/store';
 
 import { SECOND, toInstant } from '@cordon/contract/time';
@@ -15,7 +16,7 @@ export interface Clock {
   observe(serverTime: Instant, askedAt: number): void;
 }
 
-export function createClock(store: Store): Clock {
+export function createClock(store: Store, queries: QueryClient): Clock {
   const offset = (): number => store.getState().preferences.clockOffset;
   return {
     fromPhoneTime: (milliseconds) => toInstant(milliseconds + offset()),
@@ -24,8 +25,19 @@ export function createClock(store: Store): Clock {
       const least = Date.parse(serverTime) - Date.now();
       const most = Date.parse(serverTime) - askedAt;
       if (offset() < least - TOLERANCE || offset() > most + TOLERANCE) {
-        store.dispatch(clockCorrected(Math.round((least + most) / 2)));
+        const corrected = Math.round((least + most) / 2);
+        restamp(queries, offset() - corrected);
+        store.dispatch(clockCorrected(corrected));
       }
     },
   };
+}
+
+/** Answers are stamped by the phone's clock, and must go on naming the same moment of the server's. */
+function restamp(queries: QueryClient, shift: number): void {
+  for (const query of queries.getQueryCache().getAll()) {
+    if (query.state.data !== undefined) {
+      query.setState({ dataUpdatedAt: query.state.dataUpdatedAt + shift, isInvalidated: true });
+    }
+  }
 }

@@ -2,6 +2,7 @@ import type { EnhancedStore, StateFromReducersMapObject } from '@reduxjs/toolkit
 import type { Persistor } from 'redux-persist';
 import type { Storage } from '@/device/Device';
 
+import { SECOND } from '@cordon/contract/time';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
@@ -12,6 +13,8 @@ import { fieldModeSlice } from './fieldMode';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
 import { whereaboutsSlice } from './whereabouts';
+
+const READ_TRIES = 5;
 
 const reducers = {
   account: accountSlice.reducer,
@@ -28,8 +31,9 @@ export type Store = EnhancedStore<State>;
 
 /** Resolves once what was saved has been read back. */
 export function openStore(storage: Storage): Promise<{ persistor: Persistor; store: Store }> {
-  // By default a slow read gives up after 5 seconds, and the next write then erases what was saved.
-  const saving = { storage, timeout: 0, version: 1 };
+  // The library takes a slow or failed read for an empty one, and then writes over what was saved.
+  const getItem = (key: string): Promise<null | string> => readPatiently(storage, key);
+  const saving = { storage: { ...storage, getItem }, timeout: 0, version: 1 };
   const store = configureStore({
     middleware: (defaults) => defaults({ serializableCheck: false }),
     reducer: persistReducer(
@@ -43,4 +47,15 @@ export function openStore(storage: Storage): Promise<{ persistor: Persistor; sto
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => resolve({ persistor, store }));
   });
+}
+
+async function readPatiently(storage: Storage, key: string): Promise<null | string> {
+  for (let tries = 1; tries < READ_TRIES; tries += 1) {
+    try {
+      return await storage.getItem(key);
+    } catch {
+      await new Promise<void>((resolve) => setTimeout(resolve, SECOND / 2));
+    }
+  }
+  return storage.getItem(key);
 }

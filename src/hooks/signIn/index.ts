@@ -42,6 +42,9 @@ export function useSignIn(email: string): Write<void, string> {
 
 export function useSignOut(): Write<void> {
   const { session } = useRuntime();
-  // Offline, the phone still forgets the token, which then lapses unused.
-  return useWrite((http) => service.signOut(http).then(session.end, session.end));
+  return useWrite((http) => {
+    // The phone forgets the token without waiting. If the server never hears, it lapses unused.
+    service.signOut(http).catch(() => undefined);
+    return session.end();
+  });
 }
