@@ -32,6 +32,7 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
     resolver: zodResolver(schema),
   });
   const [draft] = useState(() => draftName && store.getState().drafts[draftName]);
+  const [untouched] = useState(() => JSON.stringify(defaults));
   const { reset, subscribe } = form;
 
   useEffect(() => {
@@ -49,12 +50,14 @@ export function useSchemaForm<Typed extends FieldValues, Parsed>(
         const content = JSON.stringify(values);
         if (content !== last) {
           last = content;
-          store.dispatch(draftChanged({ content, name: draftName }));
+          store.dispatch(
+            draftChanged({ content: content === untouched ? undefined : content, name: draftName }),
+          );
         }
       },
       formState: { values: true },
     });
-  }, [draft, draftName, reset, store, subscribe]);
+  }, [draft, draftName, reset, store, subscribe, untouched]);
 
   function dropDraft(): void {
     if (draftName) {

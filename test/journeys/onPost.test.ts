@@ -28,13 +28,18 @@ test('the ready check is one tap, and the operator sees who has not answered', a
 });
 
 test('a briefing shows who has read it, and opens after a restart with no signal', async () => {
-  const { owner, primary } = await activeJob(cordon);
+  const { job, owner, primary } = await activeJob(cordon);
   const noor = await openJob(owner);
   await noor.tap(/^Briefing/);
   await noor.tap('Write the briefing');
   await noor.fill('Post orders', 'Gold wristbands only');
+  const heard = noor.page.waitForResponse(/briefing$/);
+  await owner.put(`/jobs/${job.id}/briefing`, { orders: 'A colleague’s orders', version: 0 });
+  await heard;
   await noor.tap('Save and tell the team');
-  await noor.see('Version 1');
+  await noor.see('The briefing has changed since you opened it.');
+  await noor.tap('Save and tell the team');
+  await noor.see('Version 2');
 
   const dana = await openJob(primary, standingAt());
   await dana.tap(/^Briefing.*Unread/);

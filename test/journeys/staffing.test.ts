@@ -63,8 +63,11 @@ test('a hot job in Chicago, posted twice from Los Angeles over a clock change, i
   await phone.select('Hot');
   await phone.pickDate('Start', '2027-03-13T22:00');
   await phone.pickDate('End', '2027-03-14T02:30');
+  await phone.scrollTo(phone.text('Urgent. Offers close'));
   await phone.tap('Publish');
-  await phone.see('The clocks skip this time');
+  await expect
+    .poll(async () => (await phone.text('The clocks skip this time').boundingBox()).y)
+    .toBeLessThan(400);
   await phone.pickDate('End', '2027-03-14T06:00');
   await phone.see('$210.00');
 
@@ -72,11 +75,16 @@ test('a hot job in Chicago, posted twice from Los Angeles over a clock change, i
   await phone.page.route(`${cordon.url}/jobs`, loseAnswer, { times: 1 });
   await phone.tap('Publish');
   await phone.see('Cordon cannot be reached');
+  await phone.fill('Title', 'Night door, north');
   await phone.tap('Publish');
   await phone.see('Coverage gap');
 
   expect((await owner.get('/deployments')).items).toMatchObject([
-    { endAt: '2027-03-14T11:00:00.000Z', startAt: '2027-03-14T04:00:00.000Z' },
+    {
+      endAt: '2027-03-14T11:00:00.000Z',
+      startAt: '2027-03-14T04:00:00.000Z',
+      title: 'Night door, north',
+    },
   ]);
   const [offer] = (await near.get('/offers')).items;
   expect(elapsed(offer.createdAt, offer.offerExpiresAt)).toBe(2 * HOUR);

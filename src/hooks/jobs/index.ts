@@ -46,10 +46,13 @@ export function useConcerns(): Read<{ concerns: Concern[] }> {
   });
 }
 
-export function useSaveJob(editId?: string): Write<Job, Posting> {
+/** `revised` says that a try with other content may have made the job, which then needs editing. */
+export function useSaveJob(editId?: string): Write<Job, { revised: boolean } & Posting> {
   return useWrite(
-    (http, posting) =>
-      editId ? service.editJob(http, editId, posting) : service.postJob(http, posting),
+    async (http, { revised, ...posting }) => {
+      const id = editId ?? (revised && (await service.postJob(http, posting)).id);
+      return id ? service.editJob(http, id, posting) : service.postJob(http, posting);
+    },
     {
       inlineErrors: true,
       refresh: editId ? [keys.work(), keys.job(editId)] : [keys.work()],

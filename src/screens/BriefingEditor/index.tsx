@@ -4,10 +4,12 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { writeBriefing } from '@cordon/contract/briefings/calls';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { TextField } from '@/components/fields';
 import { OnlineButton } from '@/components/organisms';
 import { FormPage, Loaded } from '@/components/templates';
+import { isRefusal } from '@/data/ApiError';
 import { useBriefing, useWriteBriefing } from '@/hooks/briefings';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -33,7 +35,12 @@ function BriefingForm({
   const { goBack } = useNavigation();
   const write = useWriteBriefing(jobId);
   const form = useSchemaForm(schema, { contacts, dress, orders }, `briefing:${jobId}`);
-  const save = form.submit((values) => write.mutateAsync({ ...values, version }).then(goBack));
+  // A colleague's change, arriving meanwhile, is written over only after a refusal has said so.
+  const [opened] = useState(version);
+  const known = isRefusal(write.error, 'briefing_changed') ? version : opened;
+  const save = form.submit((values) =>
+    write.mutateAsync({ ...values, version: known }).then(goBack),
+  );
   return (
     <FormPage
       footer={<OnlineButton busy={write.isPending} label="Save and tell the team" onPress={save} />}

@@ -16,7 +16,9 @@ import { ChoiceField, TextField } from '@/components/fields';
 import { Banner } from '@/components/molecules';
 import { OnlineButton } from '@/components/organisms';
 import { FormPage, Loaded } from '@/components/templates';
+import { isFinal } from '@/data/ApiError';
 import { usePostDetail } from '@/hooks/details';
+import { flashProblem } from '@/hooks/flash';
 import { useJob, useSaveJob } from '@/hooks/jobs';
 import { useDevice } from '@/hooks/useRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -72,16 +74,31 @@ function Editor({ draftName, edited, start }: Props): ReactElement {
   const termsLocked = edited && assignmentsOf(edited).some(({ acceptedAt }) => acceptedAt);
   const busy = saveJob.isPending || postShifts.isPending;
 
-  const save = (status: Posting['status']): (() => void) =>
-    form.submit(async (posting) => {
-      if ('pattern' in posting) {
-        const roster = await postShifts.mutateAsync(posting);
-        return navigation.replace('Roster', { detailId: roster.id });
+  async function send(posting: DetailPosting | Posting, revised: boolean): Promise<void> {
+    if ('pattern' in posting) {
+      const roster = await postShifts.mutateAsync(posting);
+      if (revised) {
+        flashProblem('Check the shifts. If your first try arrived, they lack your later changes.');
       }
-      const { id: jobId } = await saveJob.mutateAsync({ ...posting, status });
-      return edited
-        ? navigation.goBack()
-        : navigation.replace(status === 'open' ? 'TeamBuilder' : 'JobDetail', { jobId });
+      return navigation.replace('Roster', { detailId: roster.id });
+    }
+    const { id: jobId } = await saveJob.mutateAsync({ ...posting, revised });
+    return edited
+      ? navigation.goBack()
+      : navigation.replace(posting.status === 'open' ? 'TeamBuilder' : 'JobDetail', { jobId });
+  }
+
+  const save = (status: Posting['status']): (() => void) =>
+    form.submit((values) => {
+      const posting = 'pattern' in values ? values : { ...values, status };
+      const content = JSON.stringify(posting);
+      const first = form.getValues('unanswered') ?? content;
+      return send(posting, content !== first).catch((error: unknown) => {
+        if (!isFinal(error)) {
+          form.setValue('unanswered', first);
+        }
+        throw error;
+      });
     });
 
   return (

@@ -45,6 +45,8 @@ export interface JobForm extends Pick<
   standbyCents: string;
   startAt: string;
   timeZone: string;
+  /** What was first sent and got no answer. The server may hold it under this `requestId`. */
+  unanswered?: string;
   welfareCheckMinutes: string;
 }
 

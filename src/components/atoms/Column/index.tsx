@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { FlexAlignType, ViewProps } from 'react-native';
 
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ export interface Props extends ViewProps {
   align?: FlexAlignType;
   gap?: 'none' | keyof typeof space;
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ align, gap = 'md', grow, style, ...rest }: Props): ReactElement {

@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { View } from 'react-native';
+
+import { createContext, use, useEffect, useRef } from 'react';
 
 import { Column, Text } from '@/components/atoms';
+
+/** Collects the fields that show an error, so that their page can scroll to the first. */
+export const MarkedFields = createContext<Set<View> | undefined>(undefined);
 
 interface Props {
   children: ReactNode;
@@ -10,8 +16,17 @@ interface Props {
 }
 
 export function Field({ children, error, hint, label }: Props): ReactElement {
+  const marked = use(MarkedFields);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    const view = frame.current;
+    if (error && view) {
+      marked?.add(view);
+      return () => void marked?.delete(view);
+    }
+  }, [error, marked]);
   return (
-    <Column gap="xs">
+    <Column gap="xs" ref={frame}>
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (

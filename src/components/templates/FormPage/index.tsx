@@ -1,15 +1,16 @@
 import type { NavigationAction } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { ScrollView, View } from 'react-native';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import type { FrameProps } from '../Frame';
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { Column } from '@/components/atoms';
-import { Banner } from '@/components/molecules';
+import { Banner, MarkedFields } from '@/components/molecules';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 
 import { Page } from '../Page';
@@ -27,13 +28,26 @@ export function FormPage<Typed extends FieldValues, Parsed>({
   ...frame
 }: Props<Typed, Parsed>): ReactElement {
   const navigation = useNavigation();
-  const { errors, isDirty, isSubmitSuccessful, isSubmitting } = useFormState({
+  const { errors, isDirty, isSubmitSuccessful, isSubmitting, submitCount } = useFormState({
     control: form.control,
   });
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) =>
     setLeaving(data.action),
   );
+
+  const scroller = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  const [marked] = useState(() => new Set<View>());
+  useEffect(() => {
+    let first = Infinity;
+    for (const field of marked) {
+      field.measureLayout(fields.current ?? field, (_left, top) => {
+        first = Math.min(first, top);
+        scroller.current?.scrollTo({ animated: false, y: first });
+      });
+    }
+  }, [marked, submitCount]);
 
   return (
     <Page
@@ -46,8 +60,11 @@ export function FormPage<Typed extends FieldValues, Parsed>({
           {footer}
         </>
       }
+      scroller={scroller}
     >
-      <Column gap="lg">{children}</Column>
+      <Column gap="lg" ref={fields}>
+        <MarkedFields value={marked}>{children}</MarkedFields>
+      </Column>
       {leaving && (
         <ConfirmSheet
           cancelLabel="Keep editing"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { FrameProps } from '../Frame';
 
 import { RefreshControl, ScrollView } from 'react-native';
@@ -11,15 +11,17 @@ import { usePullToRefresh } from '../usePullToRefresh';
 interface Props extends FrameProps {
   children: ReactNode;
   onRefresh?(): Promise<unknown>;
+  scroller?: Ref<ScrollView>;
 }
 
-export function Page({ children, onRefresh, ...frame }: Props): ReactElement {
+export function Page({ children, onRefresh, scroller, ...frame }: Props): ReactElement {
   const pull = usePullToRefresh(onRefresh);
   return (
     <Frame {...frame}>
       <ScrollView
         contentContainerStyle={pageEnds}
         keyboardShouldPersistTaps="handled"
+        ref={scroller}
         refreshControl={onRefresh && <RefreshControl {...pull} />}
         // A page with nothing to tap can still be scrolled from a keyboard.
         tabIndex={0}
