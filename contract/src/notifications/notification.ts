@@ -10,7 +10,6 @@ const subjectSchema = z.object({
     'chat',
     'credentials',
     'deployment',
-    'detail',
     'incident',
     'job',
     'offers',

@@ -20,7 +20,6 @@ export function useOpenSubject(): (subject: Subject) => void {
       credentials: () => navigate('Credentials'),
       deployment: () =>
         navigate(role === 'contractor' ? 'FieldMode' : 'Console', job, { pop: true }),
-      detail: () => navigate('Roster', { detailId: id }),
       incident: () => navigate('Incident', { incidentId: id }),
       job: () => navigate('JobDetail', job),
       offers: () => toTab('Offers'),
