@@ -8,12 +8,14 @@ import { holdsPlace, positionName } from '@cordon/contract/staffing/assignment';
 import { MINUTE } from '@cordon/contract/time';
 import { formatDuration } from '@cordon/contract/wording';
 
-const EXCERPT_CHARACTERS = 60;
+const EXCERPT_CHARACTERS = 70;
 
 export function excerptOf(message: Message): string {
-  const characters = [...previewOf(message).replaceAll(/\s+/g, ' ')];
+  const characters = [
+    ...`${message.authorName.split(' ')[0]}: ${previewOf(message)}`.replaceAll(/\s+/g, ' '),
+  ];
   const cut = characters.length > EXCERPT_CHARACTERS ? '…' : '';
-  return `${message.authorName.split(' ')[0]}: ${characters.slice(0, EXCERPT_CHARACTERS).join('')}${cut}`;
+  return characters.slice(0, EXCERPT_CHARACTERS).join('') + cut;
 }
 
 /** What a sum is for, such as "6 h 20 min at $95/h". */

@@ -46,8 +46,8 @@ export async function fillCredential(
   { expiry = '2029-06-16', number = 'G1234567', type = 'Unarmed guard' } = {},
 ) {
   await phone.tap('Add a credential');
-  await phone.page.getByLabel('License type').click();
-  await phone.page.getByText(type, { exact: true }).last().click();
+  await phone.tap(/^License type/);
+  await phone.select(type);
   await phone.fill('Issuing authority', 'California BSIS');
   await choose(phone, 'Issued in', 'calif', 'California (US-CA)');
   await phone.fill('License number', number);

@@ -62,7 +62,9 @@ test('a three-day detail in Austin, posted from Los Angeles, is funded at $12,98
 
   const yara = await openPhone(agent);
   await yara.tab('Offers, 1 new');
-  await yara.select(/^Sun, Mar 14/);
+  await yara.select('All shifts');
+  await yara.select(/^Fri, Mar 12/);
+  await yara.select(/^Sat, Mar 13/);
   await yara.tap('Accept 2');
   await yara.tap('Accept');
   await yara.see('No offers yet');

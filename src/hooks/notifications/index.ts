@@ -12,7 +12,7 @@ export function useNotifications(): PagedRead<Notification> {
   return usePagedRead(keys.notifications('list'), service.fetchNotifications);
 }
 
-export function useUnreadCount(): number {
+export function useBellCount(): number {
   return useRead(keys.notifications('unread'), service.countUnread).data?.count ?? 0;
 }
 

@@ -16,7 +16,7 @@ import Users from 'lucide-react-native/icons/users';
 import { Card, Column, IconButton, IconDisc, Row, Text } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
 import { ListPage } from '@/components/templates';
-import { useMarkRead, useNotifications, useUnreadCount } from '@/hooks/notifications';
+import { useBellCount, useMarkRead, useNotifications } from '@/hooks/notifications';
 import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/wording/figures';
@@ -39,7 +39,7 @@ export function NotificationsScreen(): ReactElement {
     <ListPage
       action={
         <IconButton
-          disabled={useUnreadCount() === 0}
+          disabled={useBellCount() === 0}
           icon={CheckCheck}
           label="Mark all as read"
           onPress={() => markRead.mutate({})}

@@ -73,6 +73,13 @@ function ShiftChoice({
   return (
     <Sheet onClose={onClose} title={`Shifts for ${person.name}`}>
       <Segments labels={KINDS} onChange={setKind} value={kind} />
+      <CheckRow
+        checked={roleIds.length === openings.length}
+        onPress={() =>
+          setRoleIds(roleIds.length === openings.length ? [] : openings.map(({ role }) => role.id))
+        }
+        title="All shifts"
+      />
       {openings.map(({ role, shift }) => (
         <CheckRow
           checked={roleIds.includes(role.id)}

@@ -63,5 +63,5 @@ export function Text({
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   grow: { flex: 1 },
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
 });

@@ -22,13 +22,7 @@ export function TitleBar({ action, onBack, title }: Props): ReactElement {
       style={[styles.bar, onBack ? [styles.stacked, { borderColor: colors.line }] : styles.large]}
     >
       {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-      <Text
-        grow
-
-        numberOfLines={2}
-        role="heading"
-        variant={onBack ? 'title' : 'display'}
-      >
+      <Text grow numberOfLines={2} role="heading" variant={onBack ? 'title' : 'display'}>
         {title}
       </Text>
       {action}

@@ -3,7 +3,7 @@ import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { ReactElement } from 'react';
 
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
-import { formatMoment } from '@cordon/contract/wording';
+import { formatClock, formatMoment } from '@cordon/contract/wording';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 
 import { Button, Row } from '@/components/atoms';
@@ -25,7 +25,7 @@ export function ExtensionRequest({ job, place }: Props): null | ReactElement {
   return place.extension === 'asked' ? (
     <Banner
       icon={ClockPlus}
-      text={`The extra time is already funded. Unless you agree, you finish ${ownEnd}.`}
+      text={`The extra time is already funded. Unless you agree by ${formatClock(place.offerExpiresAt, job.timeZone)}, you finish ${ownEnd}.`}
       title={`Can you stay until ${formatMoment(job.endAt, job.timeZone)}?`}
       tone="warning"
     >

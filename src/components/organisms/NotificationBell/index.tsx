@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 
 import { IconButton } from '@/components/atoms';
-import { useUnreadCount } from '@/hooks/notifications';
+import { useBellCount } from '@/hooks/notifications';
 
 export function NotificationBell(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <IconButton
-      count={useUnreadCount()}
+      count={useBellCount()}
       icon={Bell}
       label="Notifications"
       onPress={() => navigate('Notifications')}

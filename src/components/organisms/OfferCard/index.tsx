@@ -85,6 +85,15 @@ export function OfferCard({ offers, onOwnJob }: Props): ReactElement {
             text={`${formatCents(job.standbyCents)} standby pay as a backup`}
           />
         )}
+        {several && (
+          <CheckRow
+            checked={chosen.length === offers.length}
+            onPress={() =>
+              setSkipped(chosen.length === offers.length ? offers.map(({ id }) => id) : [])
+            }
+            title="All shifts"
+          />
+        )}
         {several &&
           [...offers]
             .sort((a, b) => elapsed(b.job.startAt, a.job.startAt))
