@@ -7,6 +7,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 // A phone has this, and Node 20 does not.
 globalThis.WebSocket = WebSocket;
 

@@ -12,6 +12,7 @@ export * from './DuressButton';
 export * from './EarningsStats';
 export * from './EmergencyCall';
 export * from './ExtensionRequest';
+export * from './FieldModeNotice';
 export * from './FilterChip';
 export * from './Flash';
 export * from './FloatingAlarm';

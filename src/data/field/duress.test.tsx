@@ -1,5 +1,5 @@
 import { elapsed, MINUTE, SECOND } from '@cordon/contract/time';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { handset } from '../../../test/app/handset';
@@ -172,4 +172,27 @@ test('a screen that crashes is reported, and leaves the duress button working', 
   expect((await server.as(owner).get(`/jobs/${job.id}/live`)).alerts).toHaveLength(1);
   expect(phone.device.crashes.report).toHaveBeenCalled();
   logged.mockRestore();
+});
+
+test('an open sheet carries the duress button', async () => {
+  const { alerts } = await onPost();
+  await phone.tap('Check out');
+  const sheet = within(await screen.findByLabelText('Leave early?'));
+
+  fireEvent(sheet.getByRole('button', { name: /^Duress/ }), 'accessibilityAction');
+
+  await waitFor(async () => expect(await alerts()).toHaveLength(1));
+});
+
+test('a new alert is not shown as acknowledged because an earlier one was', async () => {
+  const { alerts, owner } = await onPost();
+  await phone.hold();
+  await screen.findByText('Alert delivered');
+  await server.as(owner).patch(`/duress/${(await alerts())[0].id}`, { action: 'acknowledge' });
+  await screen.findByText(/^Acknowledged by/);
+
+  await phone.advance(MINUTE);
+  await phone.hold();
+
+  expect(await screen.findByText('Alert delivered')).toBeOnTheScreen();
 });

@@ -15,8 +15,10 @@ import { locationUseChanged } from '@/store/whereabouts';
 import { jobQuery, permissionQuery } from '../queries';
 import { followLocation, shareLocation } from './shareLocation';
 
+const MUST_ARRIVE = new Set(['alert', 'check_in', 'check_out']);
+
 const REASONS = {
-  alert: {
+  unsent: {
     body: 'Something is waiting to be sent.',
     title: 'Cordon is reconnecting',
     usesLocation: false,
@@ -72,7 +74,7 @@ function reasonToRun(state: State): false | keyof typeof REASONS {
   if (state.fieldMode.jobId) {
     return state.whereabouts.use;
   }
-  return ownItems(state).some(({ kind, refusal }) => kind === 'alert' && !refusal) && 'alert';
+  return ownItems(state).some(({ kind, refusal }) => MUST_ARRIVE.has(kind) && !refusal) && 'unsent';
 }
 
 /** Keeps `start` running for the selected value, and restarts it whenever that changes. */

@@ -16,7 +16,7 @@ import { useWrite } from '../useWrite';
 
 const POLL_INTERVAL = 10 * SECOND;
 
-/** The unresolved alerts that concern this member, the unacknowledged first. */
+/** The unresolved alerts that concern this member, the most pressing first. */
 export function useAlerts(): Alert[] {
   // With no socket, as when suspended, asking is the only way to hear.
   const unheard = [useOffline(), useMember().status === 'suspended'].includes(true);
@@ -24,9 +24,13 @@ export function useAlerts(): Alert[] {
     offline: true,
     refetchInterval: unheard ? POLL_INTERVAL : undefined,
   });
-  return (['open', 'acknowledged'] as const).flatMap(
-    (wanted) => data?.alerts.filter(({ status }) => status === wanted) ?? [],
-  );
+  return (data?.alerts ?? [])
+    .filter(({ status }) => status !== 'resolved')
+    .sort((a, b) => urgencyOf(b) - urgencyOf(a));
+}
+
+function urgencyOf({ falseAlarmAt, kind, status }: Alert): number {
+  return (status === 'open' ? 4 : 0) + (falseAlarmAt ? 0 : 2) + (kind === 'duress' ? 1 : 0);
 }
 
 export function useRespondToAlert(): Write<void, { id: string } & AlertResponse> {

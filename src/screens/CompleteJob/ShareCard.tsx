@@ -90,7 +90,7 @@ function CorrectionSheet({
   });
 
   return (
-    <Sheet onClose={onClose} title={`${share.memberName}’s paid time`}>
+    <Sheet firm onClose={onClose} title={`${share.memberName}’s paid time`}>
       <DateField
         control={form.control}
         label="From"

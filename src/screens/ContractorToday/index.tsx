@@ -15,9 +15,11 @@ import { LinkCard, ListRow } from '@/components/molecules';
 import {
   CredentialsCard,
   EarningsStats,
+  FieldModeNotice,
   NotificationBell,
   NotificationPrompt,
   PlaceCard,
+  QueuedItems,
 } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useBriefing } from '@/hooks/briefings';
@@ -42,6 +44,7 @@ export function ContractorTodayScreen(): ReactElement {
             />
           </Card>
           <NextPlace places={places} />
+          <QueuedItems />
           <NotificationPrompt />
           <WaitingOffers />
           <CredentialsCard />
@@ -65,16 +68,20 @@ function NextPlace({ places }: { places: Job[] }): ReactElement {
   const job = places.find(({ endAt }) => endAt > now) ?? places[0];
   return job?.ownAssignment ? (
     <>
+      <FieldModeNotice exceptFor={job.id} />
       <PlaceCard job={job} place={job.ownAssignment} />
       {job.address !== null && <ReadyOffline jobId={job.id} />}
     </>
   ) : (
-    <LinkCard
-      leading={<IconDisc icon={Search} />}
-      onPress={() => navigate('Tabs', { screen: 'Jobs' })}
-      subtitle="Browse the jobs that you qualify for"
-      title="Nothing booked yet"
-    />
+    <>
+      <FieldModeNotice />
+      <LinkCard
+        leading={<IconDisc icon={Search} />}
+        onPress={() => navigate('Tabs', { screen: 'Jobs' })}
+        subtitle="Browse the jobs that you qualify for"
+        title="Nothing booked yet"
+      />
+    </>
   );
 }
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { focusManager } from '@tanstack/react-query';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/assets/theme';
@@ -27,7 +28,9 @@ export function Messages({ chatId }: Props): ReactElement {
   const history = useMessages(chatId);
   const queued = useQueued(['message'], chatId);
   const { mutate: markRead } = useMarkChatRead();
-  const focused = useIsFocused();
+  // In field mode the app runs on in a pocket, where nobody reads.
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const focused = useIsFocused() && inFront;
   const inField = useStored(({ fieldMode }) => fieldMode.jobId !== null);
   const sent = history.data;
   const newestSeq = sent?.[0]?.seq;

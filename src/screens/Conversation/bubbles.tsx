@@ -99,7 +99,7 @@ export function UnsentBubble({ item }: { item: OutboxItem }): ReactElement {
           />
         )}
       </Bubble>
-      {item.refusal ? <QueuedItem item={item} name="Message" /> : null}
+      {item.refusal ? <QueuedItem item={item} quoted /> : null}
     </Column>
   );
 }

@@ -10,18 +10,12 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import { Button, Card } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { ConfirmButton, QueuedItem } from '@/components/organisms';
+import { ConfirmButton } from '@/components/organisms';
 import { useQueueTap } from '@/hooks/field';
 import { useNow } from '@/hooks/useNow';
 import { useQueued } from '@/hooks/useQueued';
 import { useStored } from '@/hooks/useRuntime';
 import { formatAge } from '@/wording/figures';
-
-const TAP_NAMES: Record<string, string> = {
-  check_in: 'Check-in',
-  check_out: 'Check-out',
-  welfare: '“I’m OK”',
-};
 
 interface Props {
   job: Job;
@@ -32,9 +26,8 @@ interface Props {
 export function Attendance({ job, onCheckedOut, place }: Props): ReactElement {
   const now = useNow();
   const tap = useQueueTap(job.id);
-  const queued = useQueued(['check_in', 'check_out', 'welfare'], job.id);
-  const checkedInAt =
-    place.checkedInAt ?? queued.find(({ kind, refusal }) => kind === 'check_in' && !refusal)?.at;
+  const queued = useQueued(['check_in'], job.id);
+  const checkedInAt = place.checkedInAt ?? queued.find(({ refusal }) => !refusal)?.at;
   const opensAt = plus(job.startAt, -CHECK_IN_OPENS);
   const clockOf = (instant: Instant): string => formatClock(instant, job.timeZone);
   const awaited =
@@ -78,9 +71,6 @@ export function Attendance({ job, onCheckedOut, place }: Props): ReactElement {
           )
         }
       />
-      {queued.map((item) => (
-        <QueuedItem item={item} key={item.id} name={TAP_NAMES[item.kind] ?? ''} />
-      ))}
       {place.welfareDueAt !== null && place.welfareDueAt < place.endAt && (
         <Card>
           <ListRow

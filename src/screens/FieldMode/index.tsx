@@ -2,7 +2,6 @@ import type { Job } from '@cordon/contract/jobs/job';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { holdsSeat } from '@cordon/contract/staffing/assignment';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Radar from 'lucide-react-native/icons/radar';
@@ -13,6 +12,7 @@ import { Button } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
 import { PermissionPrimer } from '@/components/organisms';
 import { Loaded, Page } from '@/components/templates';
+import { useFieldModeOpen } from '@/hooks/field';
 import { useJob } from '@/hooks/jobs';
 import { usePermission } from '@/hooks/usePermission';
 import { useStored } from '@/hooks/useRuntime';
@@ -23,7 +23,7 @@ import { OnPost } from './OnPost';
 export function FieldModeScreen({ route }: ScreenProps<'FieldMode'>): ReactElement {
   return (
     <Loaded query={useJob(route.params.jobId)} title="Field mode">
-      {(job) => <Entrance job={job} />}
+      {(job) => <Entrance job={job} key={job.id} />}
     </Loaded>
   );
 }
@@ -33,21 +33,24 @@ function Entrance({ job }: { job: Job }): ReactElement {
   const dispatch = useDispatch();
   const location = usePermission('location');
   const [withoutLocation, setWithoutLocation] = useState(false);
-  const entered = useStored(({ fieldMode }) => fieldMode.jobId === job.id);
+  const jobInField = useStored(({ fieldMode }) => fieldMode.jobId);
+  // A tapped notification must not quietly move the duress button to another job's team.
+  const [arrivedFree] = useState(jobInField === null);
+  const entered = jobInField === job.id;
   const place = job.ownAssignment;
-  const mayEnter = job.confirmedAt !== null && place !== undefined && holdsSeat(place);
+  const mayEnter = useFieldModeOpen(job);
 
   useEffect(() => {
-    if (mayEnter) {
+    if (mayEnter && arrivedFree) {
       dispatch(fieldModeEntered(job.id));
     }
-  }, [dispatch, job.id, mayEnter]);
+  }, [arrivedFree, dispatch, job.id, mayEnter]);
 
   if (!place || !(entered || mayEnter)) {
     return (
       <Page title={job.title}>
         <EmptyState
-          hint="It opens for whoever holds a seat on a confirmed job."
+          hint="It is for whoever holds a seat on a confirmed job, from when check-in opens until they check out."
           icon={Radar}
           title="Field mode is not open for you"
         >
@@ -56,6 +59,19 @@ function Entrance({ job }: { job: Job }): ReactElement {
             onPress={() => navigate('JobDetail', { jobId: job.id })}
             variant="outline"
           />
+        </EmptyState>
+      </Page>
+    );
+  }
+  if (jobInField && !entered) {
+    return (
+      <Page title={job.title}>
+        <EmptyState
+          hint="Your location and duress alerts go to that job’s team until you switch."
+          icon={Radar}
+          title="Field mode is on for another job"
+        >
+          <Button label="Switch to this job" onPress={() => dispatch(fieldModeEntered(job.id))} />
         </EmptyState>
       </Page>
     );
@@ -74,5 +90,5 @@ function Entrance({ job }: { job: Job }): ReactElement {
       </Page>
     );
   }
-  return <OnPost job={job} located={location.state === 'granted'} place={place} />;
+  return <OnPost job={job} location={location} place={place} />;
 }

@@ -35,12 +35,7 @@ export function IncidentsScreen({ navigation, route }: ScreenProps<'Incidents'>)
           />
         )
       }
-      header={
-        queued.length > 0 &&
-        queued.map((item) => (
-          <QueuedItem item={item} key={item.id} name={item.request.upload ? 'Photo' : 'Report'} />
-        ))
-      }
+      header={queued.length > 0 && queued.map((item) => <QueuedItem item={item} key={item.id} />)}
       query={useIncidents(jobId)}
       renderItem={({ amendments, at, authorName, id, kind, text, timeZone }) => (
         <Card onPress={() => navigation.navigate('Incident', { incidentId: id })}>

@@ -20,6 +20,7 @@ import {
   EarningsStats,
   NotificationBell,
   NotificationPrompt,
+  QueuedItems,
 } from '@/components/organisms';
 import { QueryPage } from '@/components/templates';
 import { useConcerns, useDeployments } from '@/hooks/jobs';
@@ -80,6 +81,7 @@ export function OperatorTodayScreen(): ReactElement {
               })}
             </Card>
           )}
+          <QueuedItems />
           <NotificationPrompt />
           <Button icon={Plus} label="Post a job" onPress={() => navigate('PostJob')} />
           {confirmed.length > 0 && (

@@ -54,7 +54,7 @@ export function AlertBanner({ alert, more }: Props): ReactElement {
         <Row gap="md">
           <Icon icon={Siren} size={26} tone="onFill" />
           <Column gap="none" grow>
-            <Text role="alert" tone="onFill" variant="heading">
+            <Text numberOfLines={2} role="alert" tone="onFill" variant="heading">
               {title}
             </Text>
             <Text tone="onFill">{[...lines, ...notes].filter(Boolean).join('\n')}</Text>

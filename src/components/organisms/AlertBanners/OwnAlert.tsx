@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { Tone } from '@/assets/theme';
 
+import { elapsed } from '@cordon/contract/time';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Send from 'lucide-react-native/icons/send';
@@ -30,7 +31,10 @@ export function OwnAlert({ alerts }: Props): null | ReactElement {
   const falseAlarm = useMarkFalseAlarm();
   const unsent = useQueued(['alert']).filter(({ id }) => alerts.every((alert) => alert.id !== id));
   const waiting = unsent.some(({ refusal }) => !refusal);
-  const [alert] = alerts;
+  // What became of an earlier alert says nothing of the one just raised.
+  const [alert = alerts[0]] = alerts
+    .filter(({ kind }) => kind === 'duress')
+    .sort((a, b) => elapsed(a.at, b.at));
   if (!alert && unsent.length === 0) {
     return null;
   }
@@ -49,7 +53,7 @@ export function OwnAlert({ alerts }: Props): null | ReactElement {
         />
       )}
       {!waiting && alert && <ListRow {...stateOf(alert)} />}
-      {unsent.map((item) => item.refusal && <QueuedItem item={item} key={item.id} name="Alert" />)}
+      {unsent.map((item) => item.refusal && <QueuedItem item={item} key={item.id} />)}
       <Row align="flex-start" wrap>
         <Column style={styles.call}>
           <EmergencyCall />

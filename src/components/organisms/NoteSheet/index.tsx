@@ -34,7 +34,7 @@ export function NoteSheet({
   const form = useSchemaForm(z.object({ note: rule }), { note: '' });
   const { errors, isSubmitting } = form.formState;
   return (
-    <Sheet onClose={onClose} title={title}>
+    <Sheet firm onClose={onClose} title={title}>
       <Text tone="quiet">{explanation}</Text>
       <TextField control={form.control} label={label} multiline name="note" />
       <Problem message={errors.root?.message} />

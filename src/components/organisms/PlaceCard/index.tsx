@@ -2,9 +2,8 @@ import type { Job } from '@cordon/contract/jobs/job';
 import type { Assignment } from '@cordon/contract/staffing/assignment';
 import type { ReactElement } from 'react';
 
-import { CHECK_IN_OPENS } from '@cordon/contract/field/limits';
 import { NOT_CONFIRMED } from '@cordon/contract/jobs/names';
-import { holdsSeat, positionName, standsBy } from '@cordon/contract/staffing/assignment';
+import { positionName, standsBy } from '@cordon/contract/staffing/assignment';
 import { elapsed } from '@cordon/contract/time';
 import { formatWait } from '@cordon/contract/wording';
 import { useNavigation } from '@react-navigation/native';
@@ -12,6 +11,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Button, Card, Pill, Row, Text } from '@/components/atoms';
 import { Fact, ListRow } from '@/components/molecules';
+import { useFieldModeOpen } from '@/hooks/field';
 import { useConfirmReady } from '@/hooks/staffing';
 import { useNow } from '@/hooks/useNow';
 
@@ -64,8 +64,7 @@ export function PlaceActions({ job, place }: Props): ReactElement {
   const { navigate } = useNavigation();
   const now = useNow();
   const ready = useConfirmReady(job.id);
-  const inField =
-    job.confirmedAt !== null && holdsSeat(place) && elapsed(now, job.startAt) <= CHECK_IN_OPENS;
+  const inField = useFieldModeOpen(job);
   return (
     <>
       {job.confirmedAt === null && (

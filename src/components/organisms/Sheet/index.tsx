@@ -1,5 +1,5 @@
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
@@ -10,17 +10,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, READING_WIDTH, space } from '@/assets/theme';
 import { useTheme } from '@/assets/theme/useTheme';
 import { Column, IconButton, Row, Text } from '@/components/atoms';
+import { useStored } from '@/hooks/useRuntime';
+
+import { DuressButton } from '../DuressButton';
 
 interface Props {
   children: ReactNode;
+  /** A stray tap outside does not close it, since that would lose what was typed. */
+  firm?: boolean;
   onClose(): void;
   title: string;
 }
 
 /** Open for as long as it is rendered. Its content is drawn outside its screen's contexts. */
-export function Sheet({ children, onClose, title }: Props): ReactElement {
+export function Sheet({ children, firm, onClose, title }: Props): ReactElement {
   const { colors } = useTheme();
   const { bottom, top } = useSafeAreaInsets();
+  const jobInField = useStored(({ fieldMode }) => fieldMode.jobId);
   const sheet = useRef<BottomSheetModal>(null);
   const close = useEffectEvent(onClose);
 
@@ -40,7 +46,7 @@ export function Sheet({ children, onClose, title }: Props): ReactElement {
       accessibilityLabel={null}
       accessibilityRole={null}
       accessible={false}
-      backdropComponent={Backdrop}
+      backdropComponent={firm ? FirmBackdrop : Backdrop}
       backgroundComponent={null}
       // A drag inside belongs to the date wheel or the map there.
       enableContentPanningGesture={false}
@@ -60,6 +66,7 @@ export function Sheet({ children, onClose, title }: Props): ReactElement {
           style={[styles.content, { paddingBottom: bottom + space.lg }]}
         >
           <Row>
+            {jobInField && <DuressButton compact jobId={jobInField} />}
             <Text grow role="heading" variant="title">
               {title}
             </Text>
@@ -72,7 +79,11 @@ export function Sheet({ children, onClose, title }: Props): ReactElement {
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function FirmBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} accessible={false} pressBehavior="none" />;
+}
+
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}

@@ -58,7 +58,10 @@ export function ListPage<Item extends { id: string }>({
         onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
         refreshControl={<RefreshControl {...pull} />}
         renderItem={({ index, item }) => (
-          <View style={[pageColumn, !seamless && styles.spaced]}>{renderItem(item, index)}</View>
+          // Without the key, a recycled cell would put one item's open question to another item.
+          <View key={item.id} style={[pageColumn, !seamless && styles.spaced]}>
+            {renderItem(item, index)}
+          </View>
         )}
         tabIndex={0}
       />
