@@ -26,10 +26,9 @@ main {
   gap: 16px;
 }
 @media (width >= 1220px) {
-  .phones {
-    align-self: start;
-    position: sticky;
-    top: 16px;
+  aside {
+    max-height: calc(100vh - 32px);
+    overflow-y: auto;
   }
 }
 iframe {
