@@ -37,7 +37,8 @@ export function viteConfig(mode: 'development' | 'production'): InlineConfig {
     mode,
     optimizeDeps: { rolldownOptions: { ...libraryQuirks, resolve: { extensions } } },
     oxc: { jsx: { development: mode === 'development' } },
-    plugins: [react()],
+    // A change that reaches the entry reloads the page, or the app would be started twice.
+    plugins: [react({ exclude: [/\/node_modules\//, /\/browser\/main\.tsx$/] })],
     resolve: {
       alias: { '@': pathTo('../../src'), 'react-native': 'react-native-web' },
       extensions,
