@@ -34,10 +34,15 @@ test('a briefing shows who has read it, and opens after a restart with no signal
   await noor.tap('Write the briefing');
   await noor.fill('Post orders', 'Gold wristbands only');
   const heard = noor.page.waitForResponse(/briefing$/);
-  await owner.put(`/jobs/${job.id}/briefing`, { orders: 'A colleague’s orders', version: 0 });
+  await owner.put(`/jobs/${job.id}/briefing`, {
+    contacts: '',
+    dress: '',
+    orders: 'A colleague’s orders',
+    version: 0,
+  });
   await heard;
   await noor.tap('Save and tell the team');
-  await noor.see('The briefing has changed since you opened it.');
+  await noor.see('A colleague changed the briefing');
   await noor.tap('Save and tell the team');
   await noor.see('Version 2');
 

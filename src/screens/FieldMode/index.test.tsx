@@ -74,3 +74,22 @@ test('whoever went on without location can turn it on later', async () => {
 
   await waitFor(() => expect(phone.device.followers.size).toBe(1));
 });
+
+test('a report leaves no draft once it is emptied or filed', async () => {
+  const drafts = () => Object.values(phone.runtime.store.getState().drafts).filter(Boolean);
+  await phone.enterField((await server.ask('activeJob')).primary);
+  await phone.tap('Incident reports');
+  await phone.tap('Write a report');
+  const text = await screen.findByLabelText('What happened');
+
+  fireEvent.changeText(text, 'Gate');
+  await waitFor(() => expect(drafts()).toHaveLength(1));
+  fireEvent.changeText(text, '');
+  await waitFor(() => expect(drafts()).toEqual([]));
+
+  fireEvent.changeText(text, 'Gate 4 was unlocked');
+  fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+  await phone.tap('File the report');
+  await waitFor(() => expect(screen.queryByText('File the report')).toBeNull());
+  expect(drafts()).toEqual([]);
+});

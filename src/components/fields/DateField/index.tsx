@@ -35,7 +35,7 @@ export function DateField<Typed extends FieldValues, Parsed>({
     <>
       <PickerBox
         {...box}
-        error={fieldState.error?.message}
+        error={fieldState.error && (field.value ? fieldState.error.message : 'This is required.')}
         icon={mode === 'time' ? Clock : Calendar}
         onPress={() => setOpen(true)}
         shown={field.value && formatInZone(field.value, 'utc', PATTERNS[mode])}
