@@ -44,7 +44,7 @@ const server = spawn(
 server.on('exit', () => void app.close().finally(() => process.exit()));
 process.on('exit', () => server.kill('SIGTERM'));
 // Vite's own handler would exit before the server has stopped.
-process.removeAllListeners('SIGTERM');
+process.listeners('SIGTERM').forEach((listener) => process.off('SIGTERM', listener));
 // Ctrl-C reaches the watcher too, which takes a second signal as an order to kill at once.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => setTimeout(() => server.kill('SIGTERM'), SECOND));
