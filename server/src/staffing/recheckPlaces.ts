@@ -5,10 +5,11 @@ import type { Team } from './team';
 
 import { holdsPlace, PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
 
+import { credentialsOf } from '../credentials/credentialsOf';
 import { losePlace } from './losePlace';
 import { isStaffable } from './rules';
 import { teamsOf } from './team';
-import { vetPlace } from './vet';
+import { judgePlace } from './vet';
 
 export interface HeldPlace {
   place: Assignment;
@@ -44,10 +45,11 @@ export async function recheckPlaces(
   member: MemberRow,
   held: HeldPlace[],
 ): Promise<void> {
+  const credentials = await credentialsOf(change.db, member.id);
   for (const { place, team } of held.filter(({ team }) => isStaffable(team.job, change.now))) {
     if (member.status !== 'active') {
       await losePlace(change, team, place, 'suspended');
-    } else if (!(await vetPlace(change.db, team, place)).ok) {
+    } else if (!judgePlace(credentials, team, place).ok) {
       await losePlace(change, team, place, 'ineligible');
     }
   }

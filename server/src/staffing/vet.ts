@@ -1,6 +1,7 @@
 import type { LicenseProof } from '@cordon/contract/audit/licenseProof';
 import type { Assignment } from '@cordon/contract/staffing/assignment';
-import type { Eligibility } from '@cordon/contract/staffing/eligibility';
+import type { Eligibility, LicenseTerms } from '@cordon/contract/staffing/eligibility';
+import type { CredentialRow } from '../credentials/tables';
 import type { Database } from '../database/tables';
 import type { JobRow, RoleRow } from '../jobs/tables';
 import type { Team } from './team';
@@ -18,18 +19,25 @@ interface Vetting extends Eligibility {
   credentials: LicenseProof[];
 }
 
+export async function vetPlace(db: Database, team: Team, place: Assignment): Promise<Vetting> {
+  return judgePlace(await credentialsOf(db, place.memberId), team, place);
+}
+
 /** A place is judged against the end that its holder agreed to. */
-export function vetPlace(db: Database, team: Team, place: Assignment): Promise<Vetting> {
-  return vet(db, place.memberId, { ...team.job, endAt: place.endAt }, roleOf(team, place.roleId));
+export function judgePlace(held: CredentialRow[], team: Team, place: Assignment): Vetting {
+  return judge(held, { ...team.job, endAt: place.endAt }, roleOf(team, place.roleId));
 }
 
 export async function vet(
   db: Database,
   memberId: string,
-  job: Pick<JobRow, 'endAt' | 'jurisdiction'>,
-  { requiredTypes }: RoleRow,
+  job: LicenseTerms,
+  role: RoleRow,
 ): Promise<Vetting> {
-  const held = await credentialsOf(db, memberId);
+  return judge(await credentialsOf(db, memberId), job, role);
+}
+
+function judge(held: CredentialRow[], job: LicenseTerms, { requiredTypes }: RoleRow): Vetting {
   return {
     ...judgeEligibility(held, requiredTypes, job),
     credentials: requiredTypes

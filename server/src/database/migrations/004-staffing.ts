@@ -46,7 +46,7 @@ create unique index one_holder_a_seat on assignments (role_id, seat)
 create index on assignments (job_id, serial);
 create index on assignments (member_id, job_id);
 create index on assignments (role_id);
-create index on assignments (member_id, offer_expires_at, id) where status = 'offered';
+create index on assignments (member_id, status, offer_expires_at, id);
 create index on assignments (start_at)
   where ready_asked_at is null and status in ('accepted', 'activated_backup');
 create index on assignments (welfare, welfare_due_at) where status = 'on_duty';
