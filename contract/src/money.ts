@@ -1,11 +1,13 @@
 import type { Instant } from './time';
 
-import { elapsed, MINUTE } from './time';
+import { elapsed, MINUTE, SECOND } from './time';
 
 const dollars = new Intl.NumberFormat('en-US', { currency: 'USD', style: 'currency' });
 
+/** Times count to the second, so a tap at 14:05:00.040 loses no minute. */
 export function wholeMinutes(from: Instant, to: Instant): number {
-  return Math.max(0, Math.floor(elapsed(from, to) / MINUTE));
+  const fraction = Date.parse(from) % SECOND;
+  return Math.max(0, Math.floor((elapsed(from, to) + fraction) / MINUTE));
 }
 
 /** Rate × minutes ÷ 60, rounded half up once. */
