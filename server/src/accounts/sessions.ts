@@ -6,6 +6,7 @@ import type { MemberRow } from './tables';
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, elapsed, MINUTE, plus } from '@cordon/contract/time';
 
+import { readShared } from '../database/shareReads';
 import { rooms } from '../live/rooms';
 
 const TOKEN_IDLE_LIFE = 30 * DAY;
@@ -50,11 +51,7 @@ export async function findSession(
   now: Instant,
 ): Promise<Session | undefined> {
   const tokenHash = hashSecret(token);
-  const { rows } = await pool.query<SessionRow>({
-    name: 'find-session',
-    text: FIND_SESSION,
-    values: [tokenHash, now],
-  });
+  const { rows } = await readShared<SessionRow>(pool, FIND_SESSION, [tokenHash, now]);
   if (!rows[0]) {
     return undefined;
   }
