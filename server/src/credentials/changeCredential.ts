@@ -10,7 +10,8 @@ import { formatCalendarDate } from '@cordon/contract/wording';
 import { announceAccountChange, lockMember } from '../accounts/members';
 import { found } from '../Refusal';
 import { lockPlacesOf, recheckPlaces } from '../staffing/recheckPlaces';
-import { vetPlace } from '../staffing/vet';
+import { judgePlace } from '../staffing/vet';
+import { credentialsOf } from './credentialsOf';
 
 type CredentialEvent = 'corrected' | 'expiring' | CredentialRow['status'];
 
@@ -67,9 +68,10 @@ export async function recordCredential(
     ...entry,
     detail: [entry.detail, rejectionReason].filter(Boolean).join(' · '),
   });
+  const licenses = await credentialsOf(change.db, holder.id);
   for (const { place, team } of held) {
     // Which licenses satisfy the role from here on: a renewal may stand in for this one.
-    const { credentials } = await vetPlace(change.db, team, place);
+    const { credentials } = judgePlace(licenses, team, place);
     change.audit(team.job, { ...entry, payload: { ...entry.payload, credentials } });
   }
   announceAccountChange(change, holder.id);
