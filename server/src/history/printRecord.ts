@@ -37,7 +37,9 @@ export function printRecord(db: Database, member: MemberRow, now: Instant): Prom
   return printPdf(masthead, async (paper) => {
     const totals = await readHistoryTotals(db, member);
     const credentials = await credentialsOf(db, member.id);
-    const records = await recordsOf(db, member).orderBy('startAt', 'desc').execute();
+    const records = await recordsOf(db, member)
+      .orderBy('deploymentRecords.startAt', 'desc')
+      .execute();
     figures(paper, {
       Deployments: formatNumber(totals.deployments),
       'Time worked': worked(totals.minutes),

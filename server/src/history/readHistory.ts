@@ -1,6 +1,6 @@
 import type { DeploymentRecord, HistoryTotals } from '@cordon/contract/history/calls';
 import type { Page, PageQuery } from '@cordon/contract/paging';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 import type { MemberRow } from '../accounts/tables';
 import type { Database, Tables } from '../database/tables';
 
@@ -15,6 +15,10 @@ type Records = SelectQueryBuilder<
 >;
 
 /** A contractor's own records, or all those of an operator's organization. */
+function belongsTo({ id, orgId }: MemberRow): RawBuilder<boolean> {
+  return orgId ? sql`deployment_records.org_id = ${orgId}` : sql`member_id = ${id}`;
+}
+
 export function recordsOf(db: Database, member: MemberRow): Records {
   return db
     .selectFrom('deploymentRecords')
@@ -22,11 +26,9 @@ export function recordsOf(db: Database, member: MemberRow): Records {
     .innerJoin('members', 'members.id', 'deploymentRecords.memberId')
     .innerJoin('organizations', 'organizations.id', 'jobs.orgId')
     .selectAll('deploymentRecords')
-    .select(['jobs.title as jobTitle', 'city', 'startAt', 'endAt', 'jobs.timeZone'])
+    .select(['jobs.title as jobTitle', 'city', 'endAt', 'jobs.timeZone'])
     .select(['members.name as memberName', 'organizations.name as organizationName'])
-    .where((where) =>
-      member.orgId ? where('jobs.orgId', '=', member.orgId) : where('memberId', '=', member.id),
-    );
+    .where(belongsTo(member));
 }
 
 export function listHistory(
@@ -37,14 +39,15 @@ export function listHistory(
   const records = recordsOf(db, member).where((where) => where.and({ jobId }));
   return pageByTime(
     records,
-    { by: ['startAt', 'deploymentRecords.id'], newestFirst: true },
+    { by: ['deploymentRecords.startAt', 'deploymentRecords.id'], newestFirst: true },
     paging,
   );
 }
 
 export function readHistoryTotals(db: Database, member: MemberRow): Promise<HistoryTotals> {
   return db
-    .selectFrom(recordsOf(db, member).as('record'))
+    .selectFrom('deploymentRecords')
+    .where(belongsTo(member))
     .select([
       sql<number>`count(distinct job_id)`.as('deployments'),
       sql<number>`coalesce(sum(minutes), 0)`.as('minutes'),

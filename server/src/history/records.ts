@@ -1,6 +1,7 @@
 import type { DeploymentRecord } from '@cordon/contract/history/calls';
 import type { MemberRow } from '../accounts/tables';
 import type { Change } from '../database/change';
+import type { JobRow } from '../jobs/tables';
 
 import { TOP_RATING } from '@cordon/contract/history/calls';
 import { sql } from 'kysely';
@@ -32,13 +33,13 @@ export const tallyRecord = defineTask(
 
 export async function recordDeployments(
   change: Change,
-  jobId: string,
+  { id: jobId, orgId, startAt }: JobRow,
   worked: Work[],
 ): Promise<void> {
   for (const { memberId, minutes, roleName } of worked) {
     await change.db
       .insertInto('deploymentRecords')
-      .values({ jobId, memberId, minutes, roleName })
+      .values({ jobId, memberId, minutes, orgId, roleName, startAt })
       // Someone who left and was hired again has worked one deployment.
       .onConflict((conflict) =>
         conflict

@@ -87,7 +87,7 @@ async function payOut(
   }
   await recordDeployments(
     change,
-    job.id,
+    job,
     shares.filter(({ amountCents, from }) => from !== null && amountCents > 0),
   );
 }

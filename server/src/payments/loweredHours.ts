@@ -139,7 +139,7 @@ export async function settleDifference(
   if (awardedCents > 0) {
     const { name: roleName, rateCents } = roleOf(team, place.roleId);
     const minutes = Math.round((awardedCents * 60) / rateCents);
-    await recordDeployments(change, job.id, [{ memberId: place.memberId, minutes, roleName }]);
+    await recordDeployments(change, job, [{ memberId: place.memberId, minutes, roleName }]);
   }
 
   const outcome = `${formatCents(awardedCents)} of the ${formatCents(amountCents)} held goes to ${place.memberName}. ${note}`;

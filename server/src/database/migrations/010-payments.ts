@@ -67,10 +67,15 @@ create table deployment_records (
   id uuid primary key default gen_random_uuid(),
   member_id uuid not null references members,
   job_id uuid not null references jobs,
+  -- The job's, copied so that a page or a total of anyone's history needs only an index.
+  org_id uuid not null,
+  start_at timestamptz not null,
   role_name text not null,
   minutes integer not null,
   rating smallint check (rating between 1 and 5),
   unique (member_id, job_id)
 );
 create index on deployment_records (job_id);
+create index on deployment_records (member_id, start_at, id) include (job_id, minutes, rating);
+create index on deployment_records (org_id, start_at, id) include (job_id, minutes, rating);
 `;
