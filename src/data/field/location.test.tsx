@@ -17,10 +17,14 @@ async function sharing() {
 
 test('a guard who stands still for 5 minutes sends a fresh fix every 30 seconds', async () => {
   const { pings } = await sharing();
+  const sentAt = () => phone.runtime.store.getState().whereabouts.sentAt;
 
   for (let sent = 2; sent <= 11; sent += 1) {
+    const before = sentAt();
     await phone.advance(30 * SECOND);
-    await waitFor(async () => expect((await pings()).length).toBeGreaterThanOrEqual(sent));
+    // An answer still on its way when the server's clock jumps would set the phone's wrong.
+    await waitFor(() => expect(sentAt()).not.toBe(before));
+    expect((await pings()).length).toBeGreaterThanOrEqual(sent);
   }
 
   const times = (await pings()).map(({ at }) => at);
