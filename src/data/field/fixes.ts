@@ -36,7 +36,8 @@ export async function readFix({
 /** The last fix if it is fresh, and otherwise a new one if that comes within a few seconds. */
 export async function freshFix(core: Core): Promise<OwnFix | undefined> {
   const { fix } = core.store.getState().whereabouts;
-  if (fix && elapsed(fix.at, core.clock.now()) < FRESH) {
+  // A clock that was put back leaves the last fix in the future, which does not make it fresh.
+  if (fix && Math.abs(elapsed(fix.at, core.clock.now())) < FRESH) {
     return fix;
   }
   return new Promise((resolve) => {
