@@ -58,8 +58,17 @@ export const email = z
   .pipe(z.email('Enter an email address such as name@example.com.'));
 
 /** An instant in a request, in any offset. It comes out as an `Instant`. */
-export const instant = z.iso
-  .datetime({ abort: true, error: 'Use a time such as 2027-03-12T07:00:00Z.', offset: true })
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds be left out.
+  .overwrite((value) => value.replace(/^(.{10}T\d\d:\d\d)(?=[+Z-])/, '$1:00'))
+  .check(
+    z.iso.datetime({
+      abort: true,
+      error: 'Use a time such as 2027-03-12T07:00:00Z.',
+      offset: true,
+    }),
+  )
   .refine((value) => value >= '1970' && value < '2200', 'Use a year from 1970 to 2199.')
   .transform(toInstant);
 
