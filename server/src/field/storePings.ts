@@ -2,11 +2,7 @@ import type { Ping } from '@cordon/contract/field/calls';
 import type { Context } from '../context';
 
 import { PINGS_AFTER_END } from '@cordon/contract/field/limits';
-import { EARTH_RADIUS_KM } from '@cordon/contract/geo';
 import { plus } from '@cordon/contract/time';
-
-const JUMP_ALLOWANCE_KM = 100;
-const AIRLINER_KM_A_SECOND = 0.3;
 
 export interface SignedPing extends Ping {
   /** The token's hash, in hex. */
@@ -21,22 +17,11 @@ export interface StoredPing {
   post: { away: boolean; lat: number; lng: number; radiusM: number } | null;
 }
 
-// One statement checks each token and seat, and stores the pings that pass. A fix far from the
-// site is believed only if one of the two before it could have led there, so a single wild fix
-// moves nothing, and someone who really is far away shows from their second.
+// One statement checks each token and seat, and stores the pings that pass.
 const STORE = `
   with admitted as (
-    select ping.*, seat.*, case
-      when abs(ping.lat - site_lat) < 0.5 and abs(ping.lng - site_lng) < 0.5 then true
-      else coalesce((
-        select bool_or(
-          (globe_point(lat, lng) <-> globe_point(ping.lat, ping.lng)) * ${EARTH_RADIUS_KM}
-          < ${JUMP_ALLOWANCE_KM} + abs(extract(epoch from ping.at - at)) * ${AIRLINER_KM_A_SECOND})
-        from (
-          select * from pings where member_id = seat.member_id and job_id = ping."jobId"
-          order by at desc limit 2
-        ) as recent
-      ), true) end as believable
+    select ping.*, seat.*, abs(lat - site_lat) < 0.5 and abs(lng - site_lng) < 0.5
+      or could_have_reached(member_id, "jobId", lat, lng, at) as believable
     from rows from (json_to_recordset($1) as (
       token text, "jobId" uuid, at timestamptz, lat float8, lng float8, "accuracyM" float8
     )) with ordinality as ping,

@@ -16,6 +16,7 @@ import { watchPost } from './leftPost';
 import { storePings } from './storePings';
 
 const MAX_BATCH = 1000;
+const COMMITS_AT_ONCE = 2;
 const OLDEST_FIX = DAY;
 
 type Batcher = DataLoader<SignedPing, StoredPing | undefined>;
@@ -53,19 +54,20 @@ export async function takePing(context: Context, token: string, ping: Ping): Pro
   }
 }
 
-/** Pings that arrive while one statement commits share the next, so a quiet server adds no wait. */
+/** Pings that arrive while statements commit share the next, so a quiet server adds no wait. */
 function batcherOf(context: Context): Batcher {
   let batcher = batchers.get(context);
   if (!batcher) {
-    let committing: Promise<unknown> = Promise.resolve();
+    let recent: Promise<unknown>[] = [];
     batcher = new DataLoader(
       (pings) => {
         const stored = storePings(context, [...pings]);
-        committing = Promise.allSettled([stored]);
+        recent = [...recent, Promise.allSettled([stored])].slice(-COMMITS_AT_ONCE);
         return stored;
       },
       {
-        batchScheduleFn: (send) => void committing.then(() => setImmediate(send)),
+        batchScheduleFn: (send) =>
+          void Promise.resolve(recent.at(-COMMITS_AT_ONCE)).then(() => setImmediate(send)),
         cache: false,
         maxBatchSize: MAX_BATCH,
       },

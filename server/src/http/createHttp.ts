@@ -55,9 +55,8 @@ export async function createHttp(
   });
   http.addHook('onResponse', (request, { elapsedTime, statusCode: status }, done) => {
     // The route's pattern and never the address, whose query can hold a position.
-    const { url } = request.routeOptions;
-    if (url !== sendPing.path || status !== 200) {
-      const route = `${request.method} ${url ?? 'unknown'}`;
+    if (request.url !== sendPing.path || status !== 200) {
+      const route = `${request.method} ${request.routeOptions.url ?? 'unknown'}`;
       metrics.requests.observe({ route, status }, elapsedTime / SECOND);
       request.log.info({ milliseconds: Math.round(elapsedTime), route, status }, 'answered');
     }

@@ -13,6 +13,24 @@ create table pings (
 create index on pings (member_id, job_id, at);
 create index on pings (at);
 
+-- A fix far from the site is believed only if one of the two before it could have led there. So a
+-- single wild fix moves nothing, and someone who really is far away shows from their second.
+create function could_have_reached(member uuid, job uuid, to_lat float8, to_lng float8, fixed_at timestamptz)
+returns boolean language plpgsql stable as $$
+declare
+  earth_radius_km constant float8 = 6371;
+  allowance_km constant float8 = 100;
+  airliner_km_a_second constant float8 = 0.3;
+begin
+  return (
+    select coalesce(bool_or(
+      (globe_point(lat, lng) <-> globe_point(to_lat, to_lng)) * earth_radius_km
+      < allowance_km + abs(extract(epoch from fixed_at - at)) * airliner_km_a_second
+    ), true)
+    from (select * from pings where member_id = member and job_id = job order by at desc limit 2) as recent
+  );
+end $$;
+
 create table alerts (
   id uuid primary key,
   revision integer not null default 0,
