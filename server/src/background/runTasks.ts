@@ -7,9 +7,11 @@ import { run } from 'graphile-worker';
 
 import { sendPush } from '../notifications/deliveries';
 import { connectWithDeadlines } from '../upkeep/connectWithDeadlines';
+import { inARush } from './settleEach';
 import { workerLogger } from './workerLogger';
 
 const TASKS_AT_ONCE = 4;
+const PAUSE_IN_A_RUSH = SECOND / 10;
 // Each lane keeps one, to hear of new tasks.
 const CONNECTIONS = 4;
 
@@ -19,7 +21,7 @@ export async function runTasks(
 ): Promise<{ stop(): Promise<void> }> {
   const { pool } = connectWithDeadlines(context, CONNECTIONS);
   // A push can carry an alert, so it must not wait behind a silent mail server or processor.
-  const lanes = [[sendPush], tasks.filter((task) => task !== sendPush)];
+  const lanes = context.push ? [[sendPush], tasks.filter((task) => task !== sendPush)] : [tasks];
   const runners = await Promise.all(
     lanes.map((lane) =>
       run({
@@ -33,7 +35,13 @@ export async function runTasks(
           // `Task.with` is the only way to queue one, so the payload is of the task's own type.
           lane.map((task) => [
             task.name,
-            (payload: unknown) => task.run(context, payload as never),
+            async (payload: unknown) => {
+              // Mail about the first backups must not hold up the activation of the rest.
+              if (task !== sendPush && inARush()) {
+                await setTimeout(PAUSE_IN_A_RUSH);
+              }
+              await task.run(context, payload as never);
+            },
           ]),
         ),
       }),

@@ -7,10 +7,17 @@ import {
   PrimitiveValueListNode,
 } from 'kysely';
 
+const known = new Map<string, string>();
+
 // Kysely's own camel-case plugin copies the whole of every query, and of every row.
 class Compiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string): string {
-    return super.sanitizeIdentifier(name.replaceAll(/[A-Z]/g, '_$&').toLowerCase());
+    let snakeCase = known.get(name);
+    if (snakeCase === undefined) {
+      snakeCase = super.sanitizeIdentifier(name.replaceAll(/[A-Z]/g, '_$&').toLowerCase());
+      known.set(name, snakeCase);
+    }
+    return snakeCase;
   }
 
   /** A list goes as one array, so that one statement serves any length, an empty list too. */

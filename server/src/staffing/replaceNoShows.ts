@@ -1,4 +1,4 @@
-import { elapsed, MINUTE } from '@cordon/contract/time';
+import { elapsed, MINUTE, SECOND } from '@cordon/contract/time';
 
 import { losePlace } from './losePlace';
 import { AWAITED_STATUSES, isStaffable } from './rules';
@@ -8,6 +8,7 @@ import { teamSweep } from './teamSweep';
 const GRACE_AFTER_OUTAGE = 2 * MINUTE;
 
 export const replaceNoShows = teamSweep({
+  every: SECOND / 4,
   name: 'replace-no-shows',
   due: async ({ db, uptime }, now) =>
     elapsed(uptime.since, now) < GRACE_AFTER_OUTAGE

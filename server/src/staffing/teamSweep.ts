@@ -7,16 +7,16 @@ import type { Team } from './team';
 import { settleEach } from '../background/settleEach';
 import { teamOf } from './team';
 
-interface TeamSweep {
+interface TeamSweep extends Omit<Sweep, 'run'> {
   /** Finds the jobs. It holds no lock, so `settle` must decide again from the team. */
   due(context: Context, now: Instant): Promise<{ jobId: string }[]>;
-  name: string;
   /** Resolves to whether it changed anything. */
   settle(change: Change, team: Team): Promise<boolean>;
 }
 
-export function teamSweep({ due, name, settle }: TeamSweep): Sweep {
+export function teamSweep({ due, every, name, settle }: TeamSweep): Sweep {
   return {
+    every,
     name,
     async run(context) {
       const jobs = await due(context, context.clock.now());
