@@ -9,6 +9,7 @@ import type { ChargeRow } from './tables';
 import { runChange } from '../database/change';
 import { Refusal } from '../Refusal';
 import { lockOwnTeam } from '../staffing/team';
+import { requireTeamEligible } from '../staffing/vet';
 import { requireProcessor } from './processor';
 import { followUpOf, purchaseOf, recordCharge, settleCharge } from './settleCharge';
 
@@ -56,6 +57,7 @@ async function begin(change: Change, team: Team, extendsTo: Instant | null): Pro
   if (amountCents instanceof Refusal) {
     throw amountCents;
   }
+  await requireTeamEligible(db, team);
   const charge = await db
     .insertInto('charges')
     .values({

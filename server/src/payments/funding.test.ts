@@ -143,3 +143,17 @@ test.each([
   expect((await team.primary.get('/history')).items).toEqual([]);
   expect(await outcomeOf(fund(team))).toBe('wrong_job_state');
 });
+
+test('confirming looks at the licenses again, and charges nothing if one fails', async () => {
+  const { backup, job, owner } = await withCard('pays');
+  await cordon.db
+    .updateTable('credentials')
+    .set({ lapsesAt: job.endAt })
+    .where('memberId', '=', backup.id)
+    .execute();
+
+  await expect(owner.post('/payments/fund', { jobId: job.id })).rejects.toMatchObject({
+    code: 'not_eligible',
+  });
+  expect(cordon.processor.state.charges.filter(({ jobId }) => jobId === job.id)).toEqual([]);
+});

@@ -7,12 +7,13 @@ import type { JobRow, RoleRow } from '../jobs/tables';
 import type { Team } from './team';
 
 import { licenseProofSchema } from '@cordon/contract/audit/licenseProof';
-import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
+import { holdsPlace, PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
 import { judgeEligibility, qualifyingLicense } from '@cordon/contract/staffing/eligibility';
+import { sql } from 'kysely';
 
 import { credentialsOf } from '../credentials/credentialsOf';
 import { Refusal } from '../Refusal';
-import { roleOf } from './team';
+import { placeHolders, roleOf } from './team';
 
 interface Vetting extends Eligibility {
   /** Which credentials satisfy the role, as they stand now, for the trail. */
@@ -52,6 +53,22 @@ export async function requireEligible(...subject: Parameters<typeof vet>): Promi
     throw new Refusal('not_eligible', message);
   }
   return credentials;
+}
+
+/** Each credential change already judges its holder's places. This is the last look before money moves. */
+export async function requireTeamEligible(db: Database, team: Team): Promise<void> {
+  const held = await db
+    .selectFrom('credentials')
+    .selectAll()
+    .where(sql<boolean>`member_id = any(${placeHolders(team)})`)
+    .execute();
+  for (const place of team.assignments.filter(holdsPlace)) {
+    const own = held.filter(({ memberId }) => memberId === place.memberId);
+    const { message, ok } = judgePlace(own, team, place);
+    if (!ok) {
+      throw new Refusal('not_eligible', `${place.memberName} is not eligible. ${message}.`);
+    }
+  }
 }
 
 /** Why the member cannot serve in the role until the job's end, if anything stops them. */
