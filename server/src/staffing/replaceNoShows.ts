@@ -1,5 +1,6 @@
-import { elapsed, MINUTE, SECOND } from '@cordon/contract/time';
+import { elapsed, MINUTE } from '@cordon/contract/time';
 
+import { PROBE_INTERVAL } from '../upkeep/watchUptime';
 import { losePlace } from './losePlace';
 import { AWAITED_STATUSES, isStaffable } from './rules';
 import { teamSweep } from './teamSweep';
@@ -8,7 +9,7 @@ import { teamSweep } from './teamSweep';
 const GRACE_AFTER_OUTAGE = 2 * MINUTE;
 
 export const replaceNoShows = teamSweep({
-  every: SECOND / 4,
+  every: PROBE_INTERVAL,
   name: 'replace-no-shows',
   due: async ({ db, uptime }, now) =>
     elapsed(uptime.since, now) < GRACE_AFTER_OUTAGE

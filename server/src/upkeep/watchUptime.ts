@@ -4,6 +4,8 @@ import type { Parts } from '../parts';
 
 import { SECOND } from '@cordon/contract/time';
 
+/** The look for no-shows keeps the same pace, since it goes by what this last saw. */
+export const PROBE_INTERVAL = SECOND / 4;
 const LONGEST_SILENCE = 10 * SECOND;
 
 export interface Uptime {
@@ -33,7 +35,7 @@ export function watchUptime(pool: Pool, { clock, log }: Parts): Uptime {
       answeredAt = -Infinity;
       log.error({ err: error }, 'the database is away');
     }
-  }, SECOND);
+  }, PROBE_INTERVAL);
 
   return {
     get since() {
