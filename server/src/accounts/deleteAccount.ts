@@ -4,6 +4,7 @@ import type { Session } from './sessions';
 import type { MemberRow } from './tables';
 
 import { PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
+import { sql } from 'kysely';
 
 import { rooms } from '../live/rooms';
 import { passOwnershipOn } from '../organizations/membership';
@@ -34,7 +35,7 @@ export async function obstaclesToDeletion(
     'A job that you worked on has not been settled yet.': own
       .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
       .where('checkedInAt', 'is not', null)
-      .where('finishedAt', 'is', null),
+      .where('jobs.status', '=', 'active'),
     'An alert of yours is not resolved yet.': db
       .selectFrom('alerts')
       .select('id')
@@ -47,16 +48,11 @@ export async function obstaclesToDeletion(
       .where('finishedAt', 'is', null)
       .where((where) => where('createdBy', '=', member.id).or('orgId', 'in', ownedFirms)),
   };
-  const obstacles = [];
-  for (const [obstacle, query] of Object.entries(checks)) {
-    const { stands } = await db
-      .selectNoFrom(({ exists }) => exists(query).as('stands'))
-      .executeTakeFirstOrThrow();
-    if (stands) {
-      obstacles.push(obstacle);
-    }
-  }
-  return obstacles;
+  const answers = Object.values(checks).map((query) => sql`exists ${query}`);
+  const { stands } = await db
+    .selectNoFrom(sql<boolean[]>`array[${sql.join(answers)}]`.as('stands'))
+    .executeTakeFirstOrThrow();
+  return Object.keys(checks).filter((_, index) => stands[index]);
 }
 
 export async function deleteAccount(change: Change, session: Session): Promise<void> {

@@ -73,7 +73,12 @@ export function readTotals(db: Database, member: MemberRow, now: Instant): Promi
     formatInZone(now, member.timeZone, 'yyyy-LL-01'),
     member.timeZone,
   );
-  return paymentsOf(db, member)
+  // A firm's sums do not depend on whose each line is, and finding that out is most of the work.
+  const firms = db.selectFrom('payments').selectAll().where('orgId', '=', member.orgId);
+  const lines = member.orgId
+    ? db.selectFrom(firms.$castTo<Payment>().as('payment'))
+    : paymentsOf(db, member);
+  return lines
     .select([
       sql<number>`coalesce(sum(amount_cents) filter (where settled_at is null), 0)::bigint`.as(
         'heldCents',

@@ -50,6 +50,7 @@ create index on payments (job_id);
 create index on payments (org_id, created_at, id);
 create index on payments (org_id, settled_at);
 create index on payments (assignment_id);
+create index on payments (assignment_id) where settled_at is null and assignment_id is not null;
 create index on payments (role_id);
 create index on payments (due_at) where due_at is not null;
 create index on payments (created_at) where dispute = 'objected';
