@@ -11,8 +11,15 @@ const NEW_YORK = { lat: 40.71, lng: -74.01 };
 
 const ago = (seconds) => plus(cordon.clock.now(), -seconds * SECOND);
 const ping = async (person, job, fix = {}) =>
-  (await person.send('POST', '/pings', { ...SITE, accuracyM: 8, at: ago(0), jobId: job.id, ...fix }))
-    .status;
+  (
+    await person.send('POST', '/pings', {
+      ...SITE,
+      accuracyM: 8,
+      at: ago(0),
+      jobId: job.id,
+      ...fix,
+    })
+  ).status;
 const positions = async (reader, job) => (await reader.get(`/jobs/${job.id}/live`)).positions;
 
 test('of pings that arrive together, only the seat holders’ are stored, each as its sender’s', async () => {
