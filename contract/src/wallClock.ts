@@ -15,3 +15,8 @@ export function fromWallClock(wallClock: string, zone: string): Instant {
   const readings = DateTime.fromISO(wallClock, { zone }).getPossibleOffsets();
   return toInstant(Math.min(...readings.map((reading) => reading.toMillis())));
 }
+
+/** The day in `zone` at that instant, as `2027-03-13`. */
+export function toCalendarDate(instant: Instant, zone: string): string {
+  return formatInZone(instant, zone, 'yyyy-LL-dd');
+}

@@ -7,7 +7,7 @@ import { onboard } from '@cordon/contract/accounts/calls';
 import { submitCredential } from '@cordon/contract/credentials/calls';
 import { invite } from '@cordon/contract/organizations/calls';
 import { DAY, toInstant } from '@cordon/contract/time';
-import { formatInZone } from '@cordon/contract/wording';
+import { toCalendarDate } from '@cordon/contract/wallClock';
 
 import { found } from '../../server/src/Refusal';
 import { connectPayments, reviewMember } from '../server/backstage';
@@ -59,7 +59,7 @@ export async function addPeople(sandbox: Sandbox): Promise<(name: string) => Per
     const days = DAYS_LEFT[`${name}/${type}`] ?? 200 + ((serial * 53) % 500);
     const body = {
       authority: AUTHORITIES[type] ?? 'California BSIS',
-      expiresAt: formatInZone(toInstant(Date.now() + days * DAY), ZONE, 'yyyy-LL-dd'),
+      expiresAt: toCalendarDate(toInstant(Date.now() + days * DAY), ZONE),
       jurisdiction: 'US-CA',
       number: `S${4_100_000 + serial * 7919}`,
       type,

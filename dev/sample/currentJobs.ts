@@ -6,7 +6,7 @@ import { postDetail } from '@cordon/contract/details/calls';
 import { apply } from '@cordon/contract/marketplace/applications';
 import { trustContractor } from '@cordon/contract/organizations/calls';
 import { HOUR, MINUTE, plus, toInstant } from '@cordon/contract/time';
-import { formatInZone } from '@cordon/contract/wording';
+import { toCalendarDate } from '@cordon/contract/wallClock';
 
 import { AREAS, ZONE } from './cast';
 import { DANA, MARCUS, NOOR } from './pastJobs';
@@ -131,7 +131,7 @@ export async function addComingJobs(stage: Stage): Promise<void> {
       .call(apply, { body: { note: 'I worked this venue twice last year.' }, params: { id } });
   }
 
-  const day = (days: number): string => formatInZone(dayAt(days, '12:00'), ZONE, 'yyyy-LL-dd');
+  const day = (days: number): string => toCalendarDate(dayAt(days, '12:00'), ZONE);
   const { shifts } = await noor(postDetail, {
     body: {
       address: '9641 Sunset Blvd',

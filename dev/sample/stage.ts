@@ -10,8 +10,7 @@ import { getJob, postJob } from '@cordon/contract/jobs/calls';
 import { fundJob } from '@cordon/contract/payments/calls';
 import { answerAssignment, pickMember } from '@cordon/contract/staffing/calls';
 import { DAY, HOUR, plus, toInstant } from '@cordon/contract/time';
-import { fromWallClock } from '@cordon/contract/wallClock';
-import { formatInZone } from '@cordon/contract/wording';
+import { fromWallClock, toCalendarDate } from '@cordon/contract/wallClock';
 
 import { found } from '../../server/src/Refusal';
 import { AREAS, ZONE } from './cast';
@@ -55,7 +54,7 @@ export const ROLES = {
 /** That time of day in Los Angeles, so many days from today. */
 export function dayAt(days: number, time: string): Instant {
   // Days are counted on the calendar, since one with a clock change is not 24 hours long.
-  const today = formatInZone(toInstant(Date.now()), ZONE, 'yyyy-LL-dd');
+  const today = toCalendarDate(toInstant(Date.now()), ZONE);
   return fromWallClock(`${plus(today, days * DAY).slice(0, 10)}T${time}`, ZONE);
 }
 

@@ -23,3 +23,7 @@ export function nextBackupRank(
   const spokenFor = assignments.filter((other) => standsBy(other) || other.status === 'offered');
   return Math.min(MAX_BACKUPS, Math.max(0, ...spokenFor.map(({ rank }) => rank)) + 1);
 }
+
+export function backupsInOrder(assignments: Assignment[]): Assignment[] {
+  return assignments.filter(standsBy).sort((a, b) => a.rank - b.rank);
+}

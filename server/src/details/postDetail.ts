@@ -5,11 +5,11 @@ import type { Change } from '../database/change';
 import { rolesInSlot } from '@cordon/contract/details/calls';
 import { planShifts } from '@cordon/contract/details/pattern';
 import { postingSchema } from '@cordon/contract/jobs/posting';
-import zoneAt from '@photostructure/tz-lookup';
 
 import { organizationOf } from '../accounts/members';
 import { validate } from '../http/validate';
 import { postJob } from '../jobs/postJob';
+import { timeZoneOf } from '../jobs/terms';
 import { invalidField } from '../Refusal';
 
 /** Resolves to the detail's id. Each shift is an ordinary job, under all the same rules. */
@@ -34,7 +34,7 @@ export async function postDetail(
     return (await earlier.executeTakeFirstOrThrow()).id;
   }
 
-  const timeZone = terms.timeZone ?? zoneAt(terms.geo.lat, terms.geo.lng);
+  const timeZone = timeZoneOf(terms);
   for (const { slot, ...times } of planShifts(pattern, timeZone)) {
     const needed = rolesInSlot(roles, slot);
     if (needed.length === 0) {

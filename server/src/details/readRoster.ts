@@ -6,11 +6,10 @@ import type { Team } from '../staffing/team';
 
 import { fundingCost } from '@cordon/contract/payments/quote';
 import { holdsSeat } from '@cordon/contract/staffing/assignment';
-import { coverageGap } from '@cordon/contract/staffing/coverage';
+import { backupsInOrder, coverageGap } from '@cordon/contract/staffing/coverage';
 
 import { organizationOf } from '../accounts/members';
 import { found } from '../Refusal';
-import { backupsInOrder } from '../staffing/rules';
 import { assignmentsIn, teamsOf } from '../staffing/team';
 
 export async function readRoster(db: Database, operator: MemberRow, id: string): Promise<Roster> {

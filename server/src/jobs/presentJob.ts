@@ -5,9 +5,10 @@ import type { Team } from '../staffing/team';
 import type { Sight } from './sightOf';
 
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
+import { backupsInOrder } from '@cordon/contract/staffing/coverage';
 
 import { found } from '../Refusal';
-import { backupsInOrder, openSeats } from '../staffing/rules';
+import { openSeats } from '../staffing/rules';
 import { assignmentsIn, roleOf } from '../staffing/team';
 import { presentListing, readerOf } from './presentListing';
 import { sightOf } from './sightOf';

@@ -46,10 +46,14 @@ export function termsOf(posting: Posting): Terms {
     reach,
     standbyCents: posting.standbyCents ?? 0,
     startAt,
-    timeZone: posting.timeZone ?? zoneAt(geo.lat, geo.lng),
+    timeZone: timeZoneOf(posting),
     type,
     welfareCheckMinutes: posting.welfareCheckMinutes ?? null,
   };
+}
+
+export function timeZoneOf({ geo, timeZone }: Pick<Posting, 'geo' | 'timeZone'>): string {
+  return timeZone ?? zoneAt(geo.lat, geo.lng);
 }
 
 export function roleTermsOf({

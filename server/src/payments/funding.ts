@@ -3,10 +3,10 @@ import type { LedgerLine } from './tables';
 
 import { shiftPay } from '@cordon/contract/money';
 import { fundingCost, standbyCost } from '@cordon/contract/payments/quote';
+import { backupsInOrder } from '@cordon/contract/staffing/coverage';
 
 import { confirmJob, coverageGaps } from '../jobs/lifecycle';
 import { Refusal } from '../Refusal';
-import { backupsInOrder } from '../staffing/rules';
 import { assignmentsIn } from '../staffing/team';
 import { addLines } from './ledger';
 

@@ -3,8 +3,7 @@ import type { Change } from '../database/change';
 import type { RoleRow } from '../jobs/tables';
 import type { Team } from './team';
 
-import { holdsPlace } from '@cordon/contract/staffing/assignment';
-import { nextBackupRank } from '@cordon/contract/staffing/coverage';
+import { backupsInOrder, nextBackupRank } from '@cordon/contract/staffing/coverage';
 
 import { notifyOperators } from '../notifications/notify';
 import { Refusal } from '../Refusal';
@@ -13,8 +12,8 @@ import { clearGap } from './lostSeats';
 import { moveAssignment } from './moveAssignment';
 import { answerNotice } from './notices';
 import { rankBackups } from './rankBackups';
-import { backupsInOrder, checkInDeadline, openSeats, requireBackupRoom } from './rules';
-import { assignmentsIn, roleOf } from './team';
+import { checkInDeadline, openSeats, requireBackupRoom } from './rules';
+import { assignmentsIn, placeHolders, roleOf } from './team';
 import { isBookedElsewhere, requireEligible } from './vet';
 
 export async function acceptOffer(
@@ -26,7 +25,7 @@ export async function acceptOffer(
   const { job } = team;
   const role = roleOf(team, offer.roleId);
   const credentials = await requireEligible(change.db, offer.memberId, job, role);
-  if (team.assignments.some((other) => other.memberId === offer.memberId && holdsPlace(other))) {
+  if (placeHolders(team).includes(offer.memberId)) {
     throw new Refusal('already_placed');
   }
   if (await isBookedElsewhere(change.db, offer.memberId, job)) {

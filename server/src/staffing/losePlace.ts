@@ -4,13 +4,14 @@ import type { Change } from '../database/change';
 import type { RoleRow } from '../jobs/tables';
 import type { Team } from './team';
 
+import { backupsInOrder } from '@cordon/contract/staffing/coverage';
 import { latest } from '@cordon/contract/time';
 
 import { notify, notifyOperators } from '../notifications/notify';
 import { clearGap, flagGap } from './lostSeats';
 import { moveAssignment } from './moveAssignment';
 import * as notices from './notices';
-import { backupsInOrder, checkInDeadline, isStaffable } from './rules';
+import { checkInDeadline, isStaffable } from './rules';
 import { assignmentsIn, roleOf } from './team';
 import { vetPlace } from './vet';
 

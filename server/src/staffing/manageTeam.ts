@@ -4,7 +4,7 @@ import type { Change } from '../database/change';
 import type { Team } from './team';
 
 import { holdsPlace } from '@cordon/contract/staffing/assignment';
-import { coverageGap } from '@cordon/contract/staffing/coverage';
+import { backupsInOrder, coverageGap } from '@cordon/contract/staffing/coverage';
 
 import { notify } from '../notifications/notify';
 import { Refusal } from '../Refusal';
@@ -12,7 +12,7 @@ import { coverFor } from './losePlace';
 import { sendMatchedOffers } from './matchOffers';
 import { moveAssignment } from './moveAssignment';
 import { rankBackups } from './rankBackups';
-import { backupsInOrder, requireStaffable, URGENT_OFFER_WINDOW } from './rules';
+import { requireStaffable, URGENT_OFFER_WINDOW } from './rules';
 import { closeOffer } from './sendOffers';
 import { assignmentOf, assignmentsIn, jobIdOf, lockOwnTeam, roleOf } from './team';
 

@@ -3,7 +3,8 @@ import type { Instant } from '@cordon/contract/time';
 import type { JobRow, RoleRow } from '../jobs/tables';
 
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
-import { holdsSeat, MAX_BACKUPS, standsBy } from '@cordon/contract/staffing/assignment';
+import { holdsSeat, MAX_BACKUPS } from '@cordon/contract/staffing/assignment';
+import { backupsInOrder } from '@cordon/contract/staffing/coverage';
 import { earliest, HOUR, latest, MINUTE, plus } from '@cordon/contract/time';
 
 import { Refusal } from '../Refusal';
@@ -76,8 +77,4 @@ export function openSeats(
     .map(({ seat }) => seat);
   const seats = Array.from({ length: role.count }, (_, index) => index + 1);
   return [...new Set([...role.lostSeats, ...seats])].filter((seat) => !taken.includes(seat));
-}
-
-export function backupsInOrder(assignments: Assignment[]): Assignment[] {
-  return assignments.filter(standsBy).sort((a, b) => a.rank - b.rank);
 }

@@ -9,9 +9,8 @@ import type { Team } from './team';
 import { licenseProofSchema } from '@cordon/contract/audit/licenseProof';
 import { holdsPlace, PLACE_STATUSES } from '@cordon/contract/staffing/assignment';
 import { judgeEligibility, qualifyingLicense } from '@cordon/contract/staffing/eligibility';
-import { sql } from 'kysely';
 
-import { credentialsOf } from '../credentials/credentialsOf';
+import { credentialsByMember, credentialsOf } from '../credentials/credentialsOf';
 import { Refusal } from '../Refusal';
 import { placeHolders, roleOf } from './team';
 
@@ -57,14 +56,9 @@ export async function requireEligible(...subject: Parameters<typeof vet>): Promi
 
 /** Each credential change already judges its holder's places. This is the last look before money moves. */
 export async function requireTeamEligible(db: Database, team: Team): Promise<void> {
-  const held = await db
-    .selectFrom('credentials')
-    .selectAll()
-    .where(sql<boolean>`member_id = any(${placeHolders(team)})`)
-    .execute();
+  const heldBy = await credentialsByMember(db, placeHolders(team));
   for (const place of team.assignments.filter(holdsPlace)) {
-    const own = held.filter(({ memberId }) => memberId === place.memberId);
-    const { message, ok } = judgePlace(own, team, place);
+    const { message, ok } = judgePlace(heldBy(place.memberId), team, place);
     if (!ok) {
       throw new Refusal('not_eligible', `${place.memberName} is not eligible. ${message}.`);
     }

@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { credentialFields } from '@cordon/contract/credentials/calls';
 import { credentialName } from '@cordon/contract/credentials/expiry';
 import { DAY, plus } from '@cordon/contract/time';
-import { formatInZone } from '@cordon/contract/wording';
+import { toCalendarDate } from '@cordon/contract/wallClock';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -92,11 +92,7 @@ export function CredentialEditorScreen({
         label="Expiry date"
         mode="date"
         name="expiresAt"
-        suggested={formatInZone(
-          plus(clock.now(), 365 * DAY),
-          device.locale.timeZone(),
-          'yyyy-LL-dd',
-        )}
+        suggested={toCalendarDate(plus(clock.now(), 365 * DAY), device.locale.timeZone())}
       />
       <DocumentField
         control={control}

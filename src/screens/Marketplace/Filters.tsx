@@ -2,7 +2,8 @@ import type { JobFilters } from '@cordon/contract/marketplace/calls';
 import type { ReactElement } from 'react';
 
 import { requirableType } from '@cordon/contract/credentials/licenses';
-import { formatCalendarDate, formatInZone } from '@cordon/contract/wording';
+import { toCalendarDate } from '@cordon/contract/wallClock';
+import { formatCalendarDate } from '@cordon/contract/wording';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -57,7 +58,7 @@ export function Filters({ filters, onChange }: Props): ReactElement {
       />
       {pickingDay && (
         <DateSheet
-          initial={formatInZone(clock.now(), timeZone, 'yyyy-LL-dd')}
+          initial={toCalendarDate(clock.now(), timeZone)}
           mode="date"
           onClose={() => setPickingDay(false)}
           onPick={setDay}

@@ -3,8 +3,8 @@ import type { JobFormControl } from './jobForm';
 
 import { MAX_SHIFTS_A_DAY } from '@cordon/contract/details/pattern';
 import { DAY, elapsed, HOUR, plus } from '@cordon/contract/time';
-import { fromWallClock, toWallClock } from '@cordon/contract/wallClock';
-import { formatDuration, formatInZone, formatShift } from '@cordon/contract/wording';
+import { fromWallClock, toCalendarDate, toWallClock } from '@cordon/contract/wallClock';
+import { formatDuration, formatShift } from '@cordon/contract/wording';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -31,7 +31,7 @@ export function ScheduleFields({ canRepeat, control }: Props): ReactElement {
     name: ['schedule', 'startAt', 'endAt', 'timeZone'],
   });
   const timeZone = zone || 'UTC';
-  const tomorrow = formatInZone(plus(clock.now(), DAY), timeZone, 'yyyy-LL-dd');
+  const tomorrow = toCalendarDate(plus(clock.now(), DAY), timeZone);
   const startAt = fromWallClock(start || `${tomorrow}T09:00`, timeZone);
   const endAt = end ? fromWallClock(end, timeZone) : plus(startAt, USUAL_SHIFT);
   return (

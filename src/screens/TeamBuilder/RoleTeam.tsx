@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { LIVE_STATUSES } from '@cordon/contract/jobs/job';
 import { formatRate } from '@cordon/contract/money';
-import { assignmentKind, holdsSeat, standsBy } from '@cordon/contract/staffing/assignment';
-import { coverageGap } from '@cordon/contract/staffing/coverage';
+import { assignmentKind, holdsSeat } from '@cordon/contract/staffing/assignment';
+import { backupsInOrder, coverageGap } from '@cordon/contract/staffing/coverage';
 import { counted } from '@cordon/contract/wording';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -30,7 +30,7 @@ interface Props {
 export function RoleTeam({ job, role }: Props): ReactElement {
   const [showingAll, setShowingAll] = useState(false);
   const { assignments = [] } = role;
-  const backups = assignments.filter(standsBy).sort((a, b) => a.rank - b.rank);
+  const backups = backupsInOrder(assignments);
   const offers = assignments.filter(({ status }) => status === 'offered');
   const picked = offers.filter(({ source }) => source === 'picked');
   const first = [
