@@ -54,7 +54,7 @@ export function applyAlert(queries: QueryClient, alert: Alert): void {
 }
 
 function applyPosition(queries: QueryClient, jobId: string, position: Position): void {
-  queries.setQueryData<LiveView>(keys.job(jobId, 'live'), (live) => {
+  patch<LiveView>(queries, keys.job(jobId, 'live'), (live) => {
     const known = live?.positions.find(({ memberId }) => memberId === position.memberId);
     if (!live || (known && known.at > position.at)) {
       return live;
@@ -88,8 +88,12 @@ function patch<Value>(
   update: (value?: Value) => undefined | Value,
 ): void {
   queries.setQueryData<Value>(queryKey, update);
-  // A read that began before this event would overwrite it with an older answer.
-  if (queries.isFetching({ queryKey }) > 0) {
-    void queries.cancelQueries({ queryKey }).then(() => queries.invalidateQueries({ queryKey }));
+  // A read that began before this event overwrites it with an older answer, so it is applied again.
+  const query = queries.getQueryCache().find({ queryKey });
+  if (query?.state.fetchStatus === 'fetching') {
+    query.promise?.then(
+      () => queries.setQueryData<Value>(queryKey, update),
+      () => undefined,
+    );
   }
 }
